@@ -1,0 +1,28 @@
+import { defineConfig } from 'vitest/config';
+
+// Generous timeouts: tests assert results, and speed is measured in bench/.
+const timeouts = { testTimeout: 120_000, hookTimeout: 300_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...timeouts,
+          name: 'unit',
+          include: ['packages/**/*.test.ts', 'apps/{applicant,back-office}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', '**/*.native.test.ts'],
+        },
+      },
+      {
+        test: {
+          ...timeouts,
+          name: 'service',
+          include: ['{apps/case-service,dev,test}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'test/operations/**'],
+        },
+      },
+      { test: { ...timeouts, name: 'operations', include: ['test/operations/**/*.test.ts'] } },
+    ],
+  },
+});

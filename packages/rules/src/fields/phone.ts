@@ -1,0 +1,41 @@
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
+import { MEXICO } from './country';
+import type { ValueError } from './field-error';
+import { tidyCode } from './text';
+
+/** Mexico retired these mobile and long-distance prefixes in 2019, and people still type them. */
+const RETIRED_MEXICAN_PREFIX = /^\+52(?:1|01|044|045)(?=\d{10}$)/;
+
+/**
+ * Converts a phone number to E.164. A national number needs `dialingCountry`, which is never
+ * inferred from residence: ten Mexican digits can also be a valid number in the United States.
+ */
+export function tidyPhone(text: string, dialingCountry = ''): string {
+  const typed = tidyCode(text).replace(/[()]/g, '').replace(/^00/, '+');
+  const qualified =
+    dialingCountry === MEXICO && /^(?!52\d{10}$)\d+$/.test(typed) ? `+52${typed}` : typed;
+  const current = qualified.replace(RETIRED_MEXICAN_PREFIX, '+52');
+  const defaultCountry = isSupportedCountry(dialingCountry) ? dialingCountry : undefined;
+  return parsePhoneNumberFromString(current, { defaultCountry, extract: false })?.number ?? current;
+}
+
+export function checkPhone(phone: string): ValueError | null {
+  if (!phone) return { code: 'required' };
+  if (/^\d+$/.test(phone)) return { code: 'country_code_missing' };
+  const isValid = parsePhoneNumberFromString(phone, { extract: false })?.isValid() ?? false;
+  return isValid ? null : { code: 'invalid_phone' };
+}
+
+/** Groups the digits of an E.164 number for display. */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+/** Gives `+1` for `US`, and null for a territory without a calling code. */
+export function getCallingCode(country: string): string | null {
+  return isSupportedCountry(country) ? `+${getCountryCallingCode(country)}` : null;
+}

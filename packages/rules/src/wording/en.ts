@@ -1,0 +1,120 @@
+import type { Wording } from './wording';
+
+export const en: Wording = {
+  productName: 'Voter Registration',
+  modalities: {
+    abroad_postal: 'Postal vote from abroad',
+    abroad_electronic: 'Electronic vote from abroad',
+    abroad_inperson: 'In-person vote abroad',
+    early_domestic: 'Early vote in Mexico',
+  },
+  statuses: {
+    draft: 'Draft',
+    submitted: 'Submitted',
+    in_review: 'In review',
+    observed: 'Has observations',
+    accepted: 'Accepted',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+  },
+  sexes: { H: 'Man', M: 'Woman', X: 'Non-binary' },
+  targets: {
+    'card.fullName': 'Full name',
+    'card.voterKey': 'Voter key',
+    'card.cic': 'Card identification code (CIC)',
+    'card.ocr': 'OCR number',
+    'card.birthDate': 'Birth date',
+    'card.sex': 'Sex',
+    'card.validityYear': 'Validity year',
+    'person.populationCode': 'Population code (CURP)',
+    'person.email': 'E-mail',
+    'person.phone': 'Phone',
+    'person.residenceCountry': 'Country of residence',
+    'address.street': 'Street',
+    'address.number': 'Number',
+    'address.unit': 'Apartment or unit',
+    'address.neighborhood': 'Neighborhood (colonia)',
+    'address.city': 'City',
+    'address.region': 'State or region',
+    'address.postalCode': 'Postal code',
+    'address.country': 'Country',
+    card_front: 'Front of the card',
+    card_back: 'Back of the card',
+    address_proof: 'Proof of address',
+    stay_proof: 'Proof of stay abroad',
+    signature: 'Signature',
+  },
+  earlyVoteJustification: 'Justification for voting early',
+  cancelReasons: {
+    returning_to_mexico: 'I am moving back to Mexico',
+    changing_modality: 'I want to vote another way',
+    wrong_data: 'My details are wrong or I moved',
+    duplicate: 'I made the request twice',
+    not_mine: 'I did not make this request',
+    other: 'Another reason',
+  },
+  reasons: {
+    unreadable: {
+      title: 'Cannot be read',
+      problem: 'The image is blurred, dark or has glare.',
+      remedy: 'Take another photo up close, in good light and without flash.',
+    },
+    incomplete: {
+      title: 'Incomplete document',
+      problem: 'Part of the document is cut off or covered.',
+      remedy: 'Send all of it, with its four corners showing.',
+    },
+    wrong_document: {
+      title: 'Wrong document',
+      problem: 'The file is not the document that we asked for.',
+      remedy: 'Check which document is needed and send that one.',
+    },
+    too_old: {
+      title: 'Document too old',
+      problem: 'The document is more than three months old or shows no date.',
+      remedy: 'Send one from the last three months, with its date showing.',
+    },
+    address_differs: {
+      title: 'Address does not match',
+      problem: 'The proof shows a different address from the one you entered.',
+      remedy: 'Send a proof for that address, or explain the difference.',
+    },
+    signature_differs: {
+      title: 'Signature does not match',
+      problem: 'The signature does not look like the one on your card.',
+      remedy:
+        'Sign again as on your card. If your signature changed or you cannot sign, tell us and send your fingerprint.',
+    },
+    signature_copied: {
+      title: 'Signature is a copy',
+      problem: 'The signature looks photocopied or cut from another document.',
+      remedy: 'Sign on the screen, or sign a white sheet and take a photo of it.',
+    },
+    data_differs: {
+      title: 'Detail does not match',
+      problem: 'What you entered differs from what your document shows.',
+      remedy: 'Enter it exactly as the document shows it, or explain the difference.',
+    },
+    needs_confirmation: {
+      title: 'Needs confirming',
+      problem: 'We could not verify this from what you sent.',
+      remedy: 'Correct it if it is wrong. If it is right, confirm it with a note.',
+    },
+    not_eligible: {
+      title: 'Not eligible',
+      problem:
+        'According to the electoral records, you do not meet the requirements for this way of voting.',
+      remedy: 'Call the helpline to go over your case or to hear about another way to vote.',
+    },
+    duplicate: {
+      title: 'Duplicate request',
+      problem: 'Each person can have only one request, and this one repeats another.',
+      remedy: 'If you made only one, call the helpline as soon as you can.',
+    },
+    unanswered: {
+      title: 'No answer in time',
+      problem: 'The deadline to answer the observations passed before we received your answer.',
+      remedy: 'Make a new request if registration is still open, or call the helpline.',
+    },
+  },
+};

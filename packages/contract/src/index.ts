@@ -1,0 +1,15 @@
+export type { Account, AccountExport } from './accounts';
+export type { Case, CaseNote, Check, Revision } from './case';
+export type { CurrentElection, Election, ElectionDefinition, ManagedElection } from './elections';
+export type { Endpoint } from './endpoint';
+export * from './endpoints';
+export type { Locality } from './locations';
+export type { Delivery, Notice, NoticeKind } from './notice';
+export { idSchema } from './primitives';
+export * from './problem';
+export { queueNames, type CasePage, type CaseSummary, type QueueName } from './queues';
+export type { AuditEntry, Dashboard, ListExport } from './reports';
+export type { Observation, RequestDocument, StatusEvent, VoterRequest } from './request';
+export type { Submission, SubmissionResult } from './request-endpoints';
+export type { StaffMember, StaffSession } from './staff';
+export type { Upload } from './uploads';

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './primitives';
+
+const noticeKindSchema = z.enum([
+  'submitted',
+  'in_review',
+  'observed',
+  'answered',
+  'unlocked',
+  'reminder',
+  'extended',
+  'withdrawn',
+  'accepted',
+  'rejected',
+  'cancelled',
+]);
+export type NoticeKind = z.infer<typeof noticeKindSchema>;
+
+const deliverySchema = z.object({
+  outcome: z.enum(['pending', 'sent', 'failed', 'skipped']),
+  at: instantSchema.nullable(),
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const noticeSchema = z.object({
+  id: idSchema,
+  kind: noticeKindSchema,
+  createdAt: instantSchema,
+  email: deliverySchema,
+  push: deliverySchema,
+});
+export type Notice = z.infer<typeof noticeSchema>;

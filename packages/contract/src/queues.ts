@@ -1,0 +1,63 @@
+import { modalities, statuses } from '@voter/rules';
+import { z } from 'zod';
+import { caseSchema } from './case';
+import type { EndpointTable } from './endpoint';
+import {
+  countSchema,
+  createPageSchema,
+  cursorSchema,
+  idSchema,
+  instantSchema,
+  typedTextSchema,
+} from './primitives';
+import { requestSchema } from './request';
+
+export const queueNames = ['new', 'answered', 'mine', 'waiting', 'supervisor'] as const;
+export type QueueName = (typeof queueNames)[number];
+
+const caseSummarySchema = requestSchema
+  .pick({ id: true, folio: true, modality: true, status: true, submittedAt: true, updatedAt: true })
+  .extend({
+    fullName: z.string(),
+    country: z.string(),
+    dueAt: instantSchema.nullable(),
+    holderName: z.string().nullable(),
+  });
+export type CaseSummary = z.infer<typeof caseSummarySchema>;
+
+const casePageSchema = createPageSchema(caseSummarySchema);
+export type CasePage = z.infer<typeof casePageSchema>;
+
+export const queueEndpoints = {
+  'GET /review/queues': {
+    summary: 'Count the cases in each queue',
+    response: z.record(z.enum(queueNames), countSchema),
+  },
+  'GET /review/queues/:queue': {
+    summary: 'List a queue in order of receipt',
+    params: z.object({ queue: z.enum(queueNames) }),
+    query: z.object({ cursor: cursorSchema.optional() }),
+    response: casePageSchema,
+  },
+  'POST /review/next-case': {
+    summary: 'Claim the oldest unclaimed case; answered ones go first unless a queue is named',
+    body: z.object({ queue: z.enum(['new', 'answered']).optional() }),
+    response: z.object({ case: caseSchema.nullable() }),
+  },
+  // A POST keeps names and codes out of URLs and logs.
+  'POST /review/search': {
+    summary: 'Find cases by folio, voter key, CURP, e-mail or whole name, newest first',
+    body: z.object({
+      text: typedTextSchema.optional(),
+      electionId: idSchema.optional(),
+      status: z.enum(statuses).optional(),
+      modality: z.enum(modalities).optional(),
+      country: z
+        .string()
+        .regex(/^[A-Z]{2}$/)
+        .optional(),
+      cursor: cursorSchema.optional(),
+    }),
+    response: casePageSchema,
+  },
+} as const satisfies EndpointTable;

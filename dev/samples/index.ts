@@ -1,0 +1,5 @@
+export { renderCardPhotos, type CardPhotoOptions, type CardPhotos } from './card-photos';
+export { renderAddressProof, renderJustification } from './documents';
+export { generatePerson, type SamplePerson } from './person';
+export type { PhotoTier } from './photo/scene';
+export { renderSignature } from './signature';

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test, vi } from 'vitest';
+import { Expo } from 'expo-server-sdk';
+import { afterAll, expect, test } from 'vitest';
 import { startPushService } from './push-service';
 
 const pushService = await startPushService();
-vi.stubEnv('EXPO_BASE_URL', pushService.url);
-const { Expo } = await import('expo-server-sdk');
-const expo = new Expo();
+const expo = new Expo({ httpAgent: pushService.dispatcher });
 
 afterAll(() => pushService.stop());
 
@@ -90,5 +89,5 @@ test('receipts are unreachable during an outage and intact after it', async () =
   await expect(getReceipt(ticket)).rejects.toThrow('fetch failed');
   await pushService.restart();
 
-  await expect.poll(() => getReceipt(ticket), { timeout: 30_000 }).toEqual({ status: 'ok' });
+  expect(await getReceipt(ticket)).toEqual({ status: 'ok' });
 });

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createGunzip } from 'node:zlib';
-// Types only: loading the SDK here would fix its base URL before the caller has set it.
-import type { ExpoPushReceipt, ExpoPushTicket } from 'expo-server-sdk';
+import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import { fastify, type FastifyInstance } from 'fastify';
+import { Agent, type Dispatcher } from 'undici';
 import { z } from 'zod';
 
 const MAX_MESSAGES_PER_CALL = 100;
 const MAX_RECEIPT_IDS_PER_CALL = 1000;
 const MAX_MESSAGE_BYTES = 4096;
-const PUSH_TOKEN_PATTERN = /^(Expo(nent)?PushToken\[.+\]|[a-z\d]{8}(-[a-z\d]{4}){3}-[a-z\d]{12})$/i;
 
 const messageSchema = z.looseObject({
   to: z.union([z.string(), z.array(z.string())]),
@@ -27,8 +26,10 @@ export interface CaughtPush {
 }
 
 export interface PushService {
-  /** The value for `EXPO_BASE_URL`, which expo-server-sdk reads once, at import. */
+  /** The `EXPO_BASE_URL` for a service in another process. */
   url: string;
+  /** The SDK's `httpAgent` for a service in this process. It sends every call to `url`. */
+  dispatcher: Dispatcher;
   /** The messages that got an `ok` ticket, one for each recipient, oldest first. */
   messages: CaughtPush[];
   /**
@@ -56,6 +57,9 @@ export async function startPushService(): Promise<PushService> {
 
   return {
     url,
+    dispatcher: new Agent({ pipelining: 0 }).compose(
+      (dispatch) => (options, handler) => dispatch({ ...options, origin: url }, handler),
+    ),
     messages: state.messages,
     unregisterDevice(pushToken) {
       state.unregisteredDevices.set(pushToken, 'undetected');
@@ -123,7 +127,7 @@ function issueTicket(state: PushState, message: CaughtPush): ExpoPushTicket {
     details: { error: 'DeviceNotRegistered', expoPushToken: message.to },
   } as const;
 
-  if (deviceState === 'detected' || !PUSH_TOKEN_PATTERN.test(message.to)) return notRegistered;
+  if (deviceState === 'detected' || !Expo.isExpoPushToken(message.to)) return notRegistered;
   if (Buffer.byteLength(JSON.stringify(message)) > MAX_MESSAGE_BYTES) {
     return {
       status: 'error',

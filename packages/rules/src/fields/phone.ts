@@ -3,7 +3,6 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
-import { MEXICO } from './country';
 import type { ValueError } from './field-error';
 import { tidyCode } from './text';
 
@@ -16,11 +15,9 @@ const RETIRED_MEXICAN_PREFIX = /^\+52(?:1|01|044|045)(?=\d{10}$)/;
  */
 export function tidyPhone(text: string, dialingCountry = ''): string {
   const typed = tidyCode(text).replace(/[()]/g, '').replace(/^00/, '+');
-  const qualified =
-    dialingCountry === MEXICO && /^(?!52\d{10}$)\d+$/.test(typed) ? `+52${typed}` : typed;
-  const current = qualified.replace(RETIRED_MEXICAN_PREFIX, '+52');
   const defaultCountry = isSupportedCountry(dialingCountry) ? dialingCountry : undefined;
-  return parsePhoneNumberFromString(current, { defaultCountry, extract: false })?.number ?? current;
+  const parsed = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
+  return parsed ? parsed.number.replace(RETIRED_MEXICAN_PREFIX, '+52') : typed;
 }
 
 export function checkPhone(phone: string): ValueError | null {

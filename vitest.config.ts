@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 // Generous timeouts: tests assert results, and speed is measured in bench/.
 const timeouts = { testTimeout: 120_000, hookTimeout: 300_000 };
+const globalSetup = 'dev/database-check.ts';
 
 export default defineConfig({
   test: {
@@ -18,11 +19,19 @@ export default defineConfig({
         test: {
           ...timeouts,
           name: 'service',
+          globalSetup,
           include: ['{apps/case-service,dev,test}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'test/operations/**'],
         },
       },
-      { test: { ...timeouts, name: 'operations', include: ['test/operations/**/*.test.ts'] } },
+      {
+        test: {
+          ...timeouts,
+          name: 'operations',
+          globalSetup,
+          include: ['test/operations/**/*.test.ts'],
+        },
+      },
     ],
   },
 });

@@ -1,14 +1,13 @@
+import type { CardSide, CardValues } from '@voter/rules';
 import { drawCardBack } from './card/back';
 import { generateDesign, generateVariation, type CardVariation } from './card/design';
 import { drawCardFront } from './card/front';
 import { drawLoyaltyCard } from './card/loyalty-card';
 import type { FontSet } from './fonts';
-import { generatePerson, type CardModel, type SampleCard, type SamplePerson } from './person';
+import { generatePerson, type CardModel, type SamplePerson } from './person';
 import { photographCard } from './photo/camera';
 import { applyDefect, generateScene, type PhotoDefect, type PhotoTier } from './photo/scene';
 import { createRandom } from './random';
-
-type CardSide = 'front' | 'back';
 
 export interface CardPhotoOptions {
   seed: number;
@@ -33,7 +32,7 @@ export interface CardPhotos {
   /** JPEG. */
   back: Buffer;
   /** The person's true values, including any that a variation or a defect hides. */
-  expected: SampleCard & { populationCode: string };
+  expected: CardValues;
   person: SamplePerson;
   variation: CardVariation;
 }

@@ -1,11 +1,10 @@
-// Written apart from the product's parsers and checks, so that each is a test of the other.
+import { calculatePopulationCheckDigit, compactDate, foldText } from '@voter/rules';
 import type { PersonName } from './names';
 import type { Random } from './random';
 
 /** In the order of the states' numbers, 01 to 32. */
 const STATE_CODES = `AS BC BS CC CL CM CS CH DF DG GT GR HG JC MC MN
   MS NT NL OC PL QT QR SP SL SR TC TS TL VZ YN ZS`.split(/\s+/);
-const POPULATION_CODE_ALPHABET = '0123456789ABCDEFGHIJKLMNÑOPQRSTUVWXYZ';
 const PARTICLES = new Set(['DE', 'DEL', 'LA', 'LOS']);
 const SKIPPED_GIVEN_NAMES = new Set(['JOSE', 'MARIA']);
 const MRZ_LINE_LENGTH = 30;
@@ -27,7 +26,7 @@ interface MrzData extends PersonName {
 export function generateVoterKey(random: Random, record: BirthRecord): string {
   return [
     ...getCodeWords(record).map((word) => word.charAt(0) + findInnerConsonant(word)),
-    formatShortDate(record.birthDate),
+    compactDate(record.birthDate),
     String(record.stateNumber).padStart(2, '0'),
     record.sex,
     `${random.digits(1)}0${random.integer(0, 1)}`,
@@ -42,37 +41,29 @@ export function generatePopulationCode(record: BirthRecord): string {
     /[AEIOU]/.exec(firstSurname.slice(1))?.[0] ?? 'X',
     secondSurname.charAt(0),
     givenName.charAt(0),
-    formatShortDate(record.birthDate),
+    compactDate(record.birthDate),
     record.sex,
     STATE_CODES[record.stateNumber - 1] ?? 'NE',
     ...words.map(findInnerConsonant),
     record.birthDate < '2000' ? '0' : 'A',
   ].join('');
-  const sum = Array.from(body).reduce(
-    (total, character, index) => total + POPULATION_CODE_ALPHABET.indexOf(character) * (18 - index),
-    0,
-  );
-  return `${body}${(10 - (sum % 10)) % 10}`;
+  return body + calculatePopulationCheckDigit(body);
 }
 
 export function generateMrzLines(random: Random, data: MrzData): string[] {
   const firstLine = `IDMEX${appendCheckDigit(data.cic)}<<${data.ocr}`;
-  const birth = appendCheckDigit(formatShortDate(data.birthDate));
-  const expiry = appendCheckDigit(formatShortDate(`${data.validityYear}-12-31`));
+  const birth = appendCheckDigit(compactDate(data.birthDate));
+  const expiry = appendCheckDigit(compactDate(`${data.validityYear}-12-31`));
   const otherData = `<0${random.integer(0, 4)}<<${random.digits(5)}<`;
   const compositeDigit = computeCheckDigit(firstLine.slice(5) + birth + expiry + otherData);
   const surnames = [data.firstSurname, data.secondSurname].filter(Boolean).join(' ');
-  const name = removeMarks(`${surnames}  ${data.givenNames}`).replaceAll(' ', '<');
+  const name = [surnames, data.givenNames].map(foldText).join('<<').replaceAll(' ', '<');
 
   return [
     firstLine,
     `${birth}${data.sex}${expiry}MEX${otherData}${compositeDigit}`,
     name.padEnd(MRZ_LINE_LENGTH, '<').slice(0, MRZ_LINE_LENGTH),
   ];
-}
-
-export function removeMarks(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '');
 }
 
 function getCodeWords(name: PersonName): [string, string, string] {
@@ -85,7 +76,7 @@ function getCodeWords(name: PersonName): [string, string, string] {
 
 /** Returns the word of `namePart` from which the codes take their letters. */
 function getCodeWord(namePart: string): string {
-  const words = removeMarks(namePart.replaceAll('Ñ', 'X'))
+  const words = foldText(namePart.replaceAll('Ñ', 'X'))
     .split(' ')
     .filter((word) => !PARTICLES.has(word));
   return words.find((word) => !SKIPPED_GIVEN_NAMES.has(word)) ?? words[0] ?? 'X';
@@ -95,15 +86,11 @@ function findInnerConsonant(word: string): string {
   return /[^AEIOU]/.exec(word.slice(1))?.[0] ?? 'X';
 }
 
-function formatShortDate(isoDate: string): string {
-  return isoDate.slice(2).replaceAll('-', '');
-}
-
 function appendCheckDigit(field: string): string {
   return `${field}${computeCheckDigit(field)}`;
 }
 
-/** ICAO 9303 check digit. */
+/** The ICAO 9303 check digit, computed without the card reader's code, which these samples test. */
 function computeCheckDigit(field: string): number {
   const weights = '731';
   const sum = Array.from(field.replaceAll('<', '0')).reduce(

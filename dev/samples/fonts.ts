@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import bwipjs from 'bwip-js/node';
-import { openSync } from 'fontkit';
+import { create as parseFont } from 'fontkit';
 
 /** An outline with the y axis pointing up, in the font's own units. */
 interface Glyph {
@@ -53,7 +54,7 @@ export function loadMrzFont(): Font {
 }
 
 function readFont(path: string): Font {
-  const file = openSync(path);
+  const file = parseFont(readFileSync(path));
   if ('fonts' in file) throw new TypeError(`Expected one font, not a collection, in ${path}`);
   return {
     capHeight: file.capHeight,

@@ -1,4 +1,5 @@
-import { generatePopulationCode, generateVoterKey, removeMarks } from './codes';
+import { foldText, type CardValues } from '@voter/rules';
+import { generatePopulationCode, generateVoterKey } from './codes';
 import { generateName, type PersonName } from './names';
 import { createRandom } from './random';
 import { generateResidence, type Residence } from './residences';
@@ -6,15 +7,7 @@ import { generateResidence, type Residence } from './residences';
 export type CardModel = 'E' | 'F' | 'G' | 'H' | '2026';
 
 /** The seven card fields, as a request carries them. */
-export interface SampleCard {
-  fullName: string;
-  voterKey: string;
-  cic: string;
-  ocr: string;
-  birthDate: string;
-  sex: 'H' | 'M' | 'X';
-  validityYear: number;
-}
+export type SampleCard = Omit<CardValues, 'populationCode'>;
 
 export interface SamplePerson extends Residence {
   name: PersonName;
@@ -59,7 +52,7 @@ export function generatePerson(seed: number, options: PersonOptions = {}): Sampl
   const sex = random.boolean(0.04) && model !== 'E' && model !== 'F' ? 'X' : birthSex;
   const nextYear = new Date().getUTCFullYear() + 1;
   const validityYear = Math.max(random.integer(...VALIDITY_YEARS[model]), nextYear);
-  const mailbox = removeMarks(`${name.givenNames}.${name.firstSurname}`).replaceAll(' ', '');
+  const mailbox = foldText(`${name.givenNames}.${name.firstSurname}`).replaceAll(' ', '');
 
   return {
     name,

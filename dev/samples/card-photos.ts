@@ -38,27 +38,34 @@ export interface CardPhotos {
 }
 
 export async function renderCardPhotos(options: CardPhotoOptions): Promise<CardPhotos> {
-  const { seed, tier = 'phone', fontSet = 'tuning', model } = options;
-  const holder = options.person ?? generatePerson(seed, { model });
-  const person = { ...holder, model: model ?? holder.model };
-  const variation = {
-    ...generateVariation(createRandom(seed, 'variation'), person.model),
-    ...options.variation,
-  };
-  const design = generateDesign(createRandom(seed, 'design'), fontSet, variation);
-
-  const renderSide = (side: CardSide, drawSide: typeof drawCardFront): Promise<Buffer> => {
-    const defect = (options.defectSide ?? side) === side ? options.defect : undefined;
-    const drawCard = defect === 'not_a_card' ? drawLoyaltyCard : drawSide;
-    const random = createRandom(seed, `${tier}/${side}`);
-    const scene = applyDefect(generateScene(random, tier, options.longSide), defect);
-    return photographCard(random, drawCard(createRandom(seed, side), person, design), scene);
-  };
+  const { person, variation } = resolveCard(options);
   const [front, back] = await Promise.all([
-    renderSide('front', drawCardFront),
-    renderSide('back', drawCardBack),
+    renderCardPhoto(options, 'front'),
+    renderCardPhoto(options, 'back'),
   ]);
-
   const expected = { ...person.card, populationCode: person.populationCode };
   return { front, back, expected, person, variation };
+}
+
+export function renderCardPhoto(options: CardPhotoOptions, side: CardSide): Promise<Buffer> {
+  const { seed, tier = 'phone', fontSet = 'tuning', defectSide = side } = options;
+  const { person, variation } = resolveCard(options);
+  const design = generateDesign(createRandom(seed, 'design'), fontSet, variation);
+  const defect = defectSide === side ? options.defect : undefined;
+  const drawSide = side === 'front' ? drawCardFront : drawCardBack;
+  const drawCard = defect === 'not_a_card' ? drawLoyaltyCard : drawSide;
+
+  const random = createRandom(seed, `${tier}/${side}`);
+  const scene = applyDefect(generateScene(random, tier, options.longSide), defect);
+  return photographCard(random, drawCard(createRandom(seed, side), person, design), scene);
+}
+
+function resolveCard(options: CardPhotoOptions): Pick<CardPhotos, 'person' | 'variation'> {
+  const { seed, model, person = generatePerson(seed, { model }) } = options;
+  const cardModel = model ?? person.model;
+  const variation = generateVariation(createRandom(seed, 'variation'), cardModel);
+  return {
+    person: { ...person, model: cardModel },
+    variation: { ...variation, ...options.variation },
+  };
 }

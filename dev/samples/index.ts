@@ -1,5 +1,5 @@
 export { renderCardPhotos, type CardPhotoOptions, type CardPhotos } from './card-photos';
 export { renderAddressProof, renderJustification } from './documents';
-export { generatePerson, type SamplePerson } from './person';
+export { generatePerson, toRequestFields, type SamplePerson } from './person';
 export type { PhotoTier } from './photo/scene';
 export { renderSignature } from './signature';

@@ -1,22 +1,11 @@
-import {
-  findAddressErrors,
-  findCardErrors,
-  findPersonErrors,
-  findWarnings,
-  tidyRequestFields,
-} from '@voter/rules';
+import { findAddressErrors, findCardErrors, findPersonErrors, findWarnings } from '@voter/rules';
 import { expect, test } from 'vitest';
 import { buildDemoElection } from '../demo/election';
-import { generatePerson } from './person';
+import { generatePerson, toRequestFields } from './person';
 
 const people = Array.from({ length: 600 }, (_, seed) =>
   generatePerson(seed, { country: seed % 10 === 0 ? 'MX' : undefined }),
 );
-
-function toRequestFields({ card, populationCode, email, phone, address }) {
-  const person = { populationCode, email, phone, residenceCountry: address.country };
-  return tidyRequestFields({ card, person, address });
-}
 
 test('one seed always gives the same person', () => {
   expect(generatePerson(7)).toEqual(people[7]);

@@ -1,4 +1,4 @@
-import { foldText, type CardValues } from '@voter/rules';
+import { foldText, type CardValues, type RequestFields } from '@voter/rules';
 import { generatePopulationCode, generateVoterKey } from './codes';
 import { generateName, type PersonName } from './names';
 import { createRandom } from './random';
@@ -69,5 +69,15 @@ export function generatePerson(seed: number, options: PersonOptions = {}): Sampl
     populationCode: generatePopulationCode(birthRecord),
     email: `${mailbox.toLowerCase()}${seed}@example.org`,
     ...generateResidence(createRandom(seed, 'residence'), options.country),
+  };
+}
+
+/** Returns what `person` would type into a request. */
+export function toRequestFields(person: SamplePerson): RequestFields {
+  const { card, populationCode, email, phone, address } = person;
+  return {
+    card: { ...card },
+    person: { populationCode, email, phone, residenceCountry: address.country },
+    address: { ...address, lat: null, lng: null },
   };
 }

@@ -1,4 +1,5 @@
 export type { Account, AccountExport } from './accounts';
+export { auditActions, type AuditAction } from './audit-actions';
 export type { Case, CaseNote, Check, Revision } from './case';
 export type { CurrentElection, Election, ElectionDefinition, ManagedElection } from './elections';
 export type { Endpoint } from './endpoint';

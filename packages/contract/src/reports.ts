@@ -1,5 +1,6 @@
 import { modalities, reasonCodes, statuses } from '@voter/rules';
 import { z } from 'zod';
+import { auditActions } from './audit-actions';
 import type { EndpointTable } from './endpoint';
 import {
   countSchema,
@@ -43,7 +44,7 @@ export type ListExport = z.infer<typeof listExportSchema>;
 const auditEntrySchema = z.object({
   id: z.string(),
   at: instantSchema,
-  action: z.string(),
+  action: z.enum(auditActions),
   actorType: z.enum(['applicant', 'staff', 'system']),
   actorId: idSchema.nullable(),
   actorName: z.string().nullable().describe('Given for staff only.'),

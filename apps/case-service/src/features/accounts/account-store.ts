@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import type { Account } from '@voter/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../infra/database/database';
+import type { AccountRow } from '../../infra/database/tables/accounts';
+import type { Sealer } from '../../infra/sealing/sealer';
+
+type SealedField = 'email' | 'phone' | 'push-token';
+
+/** Gives the id of the account of `authUserId`. `email` and `locale` apply only to a new one. */
+export async function findOrCreateAccount(
+  database: Database,
+  sealer: Sealer,
+  { authUserId, email, locale }: Pick<Account, 'authUserId' | 'email' | 'locale'>,
+): Promise<string> {
+  const id = randomUUID();
+  const created = await database
+    .insertInto('accounts')
+    .values({
+      id,
+      auth_user_id: authUserId,
+      sealed_email: sealField(sealer, id, 'email', email),
+      locale,
+    })
+    .onConflict((conflict) => conflict.column('auth_user_id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (created) return id;
+
+  const existing = await database
+    .selectFrom('accounts')
+    .select('id')
+    .where('auth_user_id', '=', authUserId)
+    .executeTakeFirstOrThrow();
+  return existing.id;
+}
+
+/** Gives null after erasure. */
+export async function findAccount(
+  database: Database,
+  sealer: Sealer,
+  id: string,
+): Promise<Account | null> {
+  const [account] = await listAccounts(database, sealer, [id]);
+  return account ?? null;
+}
+
+export async function listAccounts(
+  database: Database,
+  sealer: Sealer,
+  ids: string[],
+): Promise<Account[]> {
+  const rows = await database
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${ids})`)
+    .execute();
+  return Promise.all(rows.map((row) => openAccount(sealer, row)));
+}
+
+export function findConsent(
+  database: Database,
+  id: string,
+): Promise<Pick<Account, 'consentVersion'> | undefined> {
+  return database
+    .selectFrom('accounts')
+    .select('consent_version as consentVersion')
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+/** Gives false, and keeps the first time, if the account has already accepted `version`. */
+export async function saveConsent(
+  database: Database,
+  id: string,
+  version: string,
+  now: Date,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('accounts')
+    .set({ consent_version: version, consent_at: now })
+    .where('id', '=', id)
+    .where('consent_version', 'is distinct from', version)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}
+
+export async function saveLocale(
+  database: Database,
+  id: string,
+  locale: Account['locale'],
+): Promise<void> {
+  await database.updateTable('accounts').set({ locale }).where('id', '=', id).execute();
+}
+
+/** Takes the token from any other account, so that a shared phone gets one person's pushes. */
+export async function assignPushToken(
+  transaction: Database,
+  sealer: Sealer,
+  id: string,
+  pushToken: string,
+): Promise<void> {
+  const hash = sealer.hash('push-token', pushToken);
+  // No row may hold the token yet, so simultaneous claims need a lock on the token itself.
+  await sql`select pg_advisory_xact_lock(${hash.readBigInt64BE()})`.execute(transaction);
+  await revokePushToken(transaction, sealer, pushToken);
+  await transaction
+    .updateTable('accounts')
+    .set({
+      push_token_hash: hash,
+      sealed_push_token: sealField(sealer, id, 'push-token', pushToken),
+    })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Removes `pushToken` from whichever account holds it. */
+export async function revokePushToken(
+  database: Database,
+  sealer: Sealer,
+  pushToken: string,
+): Promise<void> {
+  await database
+    .updateTable('accounts')
+    .set({ push_token_hash: null, sealed_push_token: null })
+    .where('push_token_hash', '=', sealer.hash('push-token', pushToken))
+    .execute();
+}
+
+export async function clearPushToken(database: Database, id: string): Promise<void> {
+  await database
+    .updateTable('accounts')
+    .set({ push_token_hash: null, sealed_push_token: null })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Returns the account's id, and no row after erasure. */
+export function buildPhoneUpdate(sealer: Sealer, id: string, phone: string): RawBuilder<unknown> {
+  const sealedPhone = sealField(sealer, id, 'phone', phone);
+  return sql`update accounts set sealed_phone = ${sealedPhone} where id = ${id} returning id`;
+}
+
+function sealField(sealer: Sealer, id: string, field: SealedField, value: string): Buffer {
+  return sealer.sealJson(`account-${field}:${id}`, value);
+}
+
+async function openAccount(sealer: Sealer, row: AccountRow): Promise<Account> {
+  const openField = (field: SealedField, sealed: Buffer): Promise<string> =>
+    sealer.openJson(`account-${field}:${row.id}`, sealed);
+  return {
+    id: row.id,
+    authUserId: row.auth_user_id,
+    email: await openField('email', row.sealed_email),
+    phone: row.sealed_phone && (await openField('phone', row.sealed_phone)),
+    locale: row.locale,
+    consentAt: row.consent_at?.toISOString() ?? null,
+    consentVersion: row.consent_version,
+    pushToken: row.sealed_push_token && (await openField('push-token', row.sealed_push_token)),
+  };
+}

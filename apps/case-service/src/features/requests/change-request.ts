@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type { AuditAction, Election, NoticeKind } from '@voter/contract';
+import type { Collaborators } from '../../collaborators';
+import type { Database } from '../../infra/database/database';
+import type { Actor, Call } from '../../infra/http/principal';
+import { writeOnce } from '../../infra/idempotency/write-once';
+import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
+import { recordAudit } from '../audit/audit-store';
+import { insertNotice } from '../notices/notice-store';
+import { findRequest, lockRequest, updateRequest } from './request-store';
+import type { StoredRequest } from './stored-request';
+
+export interface RequestChange {
+  /** `changeRequest` adds the version, the time and the status event. */
+  updates: Partial<StoredRequest>;
+  auditAction: AuditAction;
+  notice?: NoticeKind;
+  /** Shown in the timeline, if `updates` changes the status. */
+  statusNote?: string | null;
+  /** True for claiming and releasing, which are separate from the version. */
+  keepsVersion?: boolean;
+}
+
+export interface ChangeContext {
+  request: StoredRequest;
+  election: Election;
+  now: Date;
+  /** For other writes that must commit with the change. */
+  transaction: Database;
+}
+
+/** Null means that there is nothing to change. */
+type Decision = RequestChange | Refusal | null;
+
+/**
+ * The one way to change a submitted request. In one transaction it locks the request, asks
+ * `decide`, and saves the change with its status event, audit entry, notice and idempotency key.
+ * A repeat skips `decide` and gives the request as it is now.
+ */
+export async function changeRequest(
+  { database, elections, sealer }: Pick<Collaborators, 'database' | 'elections' | 'sealer'>,
+  call: Call,
+  requestId: string,
+  decide: (context: ChangeContext) => Decision | Promise<Decision>,
+): Promise<StoredRequest | Refusal> {
+  const { actor, now, idempotencyKey } = call;
+  let changed: StoredRequest | undefined;
+
+  const refusal = await writeOnce(database, idempotencyKey, async (transaction) => {
+    const request = await lockRequest(transaction, sealer, requestId);
+    if (!request || !isVisibleTo(request, actor)) return refuse('not_found');
+
+    const election = await elections.getElection(request.electionId);
+    const change = await decide({ request, election, now, transaction });
+    if (change === null || isRefusal(change)) return change;
+
+    changed = applyChange(request, change, now);
+    const conflict = await updateRequest(transaction, sealer, changed);
+    if (conflict) return conflict;
+    await recordAudit(transaction, call, { action: change.auditAction, requestId });
+    if (change.notice) {
+      await insertNotice(transaction, { requestId, kind: change.notice, createdAt: now });
+    }
+    return null;
+  });
+
+  if (refusal) return refusal;
+  return changed ?? (await findRequest(database, sealer, requestId)) ?? refuse('not_found');
+}
+
+function isVisibleTo(request: StoredRequest, actor: Actor): boolean {
+  return actor.kind !== 'applicant' || actor.accountId === request.accountId;
+}
+
+function applyChange(request: StoredRequest, change: RequestChange, now: Date): StoredRequest {
+  const { updates, statusNote: note = null, keepsVersion } = change;
+  // A call can arrive first and get the lock second. The timeline must still run forwards.
+  const at = new Date(Math.max(now.getTime(), Date.parse(request.updatedAt))).toISOString();
+  const { status: from } = request;
+  const { status: to = from } = updates;
+  const newEvents = to === from ? [] : [{ id: randomUUID(), from, to, at, note }];
+  return {
+    ...request,
+    ...updates,
+    version: keepsVersion ? request.version : request.version + 1,
+    updatedAt: keepsVersion && to === from ? request.updatedAt : at,
+    statusEvents: [...request.statusEvents, ...newEvents],
+  };
+}

@@ -1,0 +1,25 @@
+import type { BodyOf, VoterRequest } from '@voter/contract';
+import { findTransition } from '@voter/rules';
+import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
+import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
+import { changeRequest } from './change-request';
+import { readRequest, type RequestCollaborators } from './read-requests';
+import { reviseContent } from './revise-content';
+
+export async function editRequest(
+  collaborators: RequestCollaborators,
+  call: Call<ApplicantPrincipal>,
+  requestId: string,
+  { version, changes }: BodyOf<'PATCH /requests/:id'>,
+): Promise<VoterRequest | Refusal> {
+  const result = await changeRequest(collaborators, call, requestId, async (context) => {
+    if (!findTransition(context.request.status, 'edit')) return refuse('wrong_status');
+    if (version !== context.request.version) return refuse('version_conflict');
+
+    const revised = await reviseContent(context, changes);
+    if (isRefusal(revised)) return revised;
+    if (revised.changedTargets.length === 0) return null;
+    return { updates: revised.updates, auditAction: 'request_edited' };
+  });
+  return isRefusal(result) ? result : readRequest(collaborators, call.actor.accountId, requestId);
+}

@@ -1,0 +1,58 @@
+import type { PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+/** SQLSTATE classes: connection lost, deadlock, out of resources, shutdown. 25006 is a standby. */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|25006)/;
+
+/** Bounds each connection's memory when a statement's text varies, as with an `in` list. */
+const MAX_PREPARED_STATEMENTS = 500;
+
+const statementNames = new Map<string, string>();
+
+/** The database could not serve the call, and a retry may succeed. */
+export class DatabaseUnavailableError extends Error {
+  override name = 'DatabaseUnavailableError';
+
+  constructor(cause: unknown) {
+    super('The database is unavailable', { cause });
+  }
+}
+
+/** Gives Kysely a connection that prepares its statements and identifies outages. */
+export async function acquireConnection(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw new DatabaseUnavailableError(error);
+  });
+  let shouldDiscard = false;
+
+  async function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    const name = values.length > 0 ? getStatementName(text) : undefined;
+    try {
+      return await client.query({ name, text, values });
+    } catch (error) {
+      if (!isTransientError(error)) throw error;
+      shouldDiscard = true;
+      throw new DatabaseUnavailableError(error);
+    }
+  }
+
+  return {
+    // Kysely's other overload takes a cursor, which it uses only when the dialect is given one.
+    query: runQuery as unknown as PostgresPoolClient['query'],
+    release: () => client.release(shouldDiscard),
+  };
+}
+
+/** pg parses and plans a named statement once for each connection. */
+function getStatementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+function isTransientError(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(error.code ?? '');
+  // pg throws a TypeError for a bad argument. Its other errors come from the socket.
+  return !(error instanceof TypeError);
+}

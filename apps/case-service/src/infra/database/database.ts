@@ -1,0 +1,43 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../logger';
+import { acquireConnection } from './connection';
+import type { Tables } from './tables';
+
+/** The pool or a transaction: store functions accept either. */
+export type Database = Kysely<Tables>;
+
+/** Covers both connecting and waiting for a free connection, within a client's 15 s timeout. */
+const CONNECTION_TIMEOUT_MS = 12_000;
+
+export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'case-service',
+  });
+  // Without these listeners, a cut connection is an unhandled event that ends the process.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+  });
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  const dialect = new PostgresDialect({
+    pool: { connect: () => acquireConnection(pool), end: () => pool.end() },
+  });
+  return new Kysely<Tables>({ dialect });
+}
+
+export async function pingDatabase(database: Database): Promise<void> {
+  await sql`select 1`.execute(database);
+}
+
+/** Gives the name of the constraint that `error` reports, or null for any other error. */
+export function getViolatedConstraint(error: unknown): string | null {
+  return error instanceof pg.DatabaseError ? (error.constraint ?? null) : null;
+}

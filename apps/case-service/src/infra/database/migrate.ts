@@ -1,0 +1,33 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import { StartupError } from '../startup-error';
+import type { Database } from './database';
+import { migrations } from './migrations';
+
+/** Applies the pending migrations in one transaction and gives their names. */
+export async function applyMigrations(database: Database): Promise<string[]> {
+  const { error, results = [] } = await createMigrator(database).migrateToLatest();
+  if (error instanceof Error) throw error;
+  return results.map(({ migrationName }) => migrationName);
+}
+
+export async function assertMigrated(database: Database): Promise<void> {
+  const known = await createMigrator(database).getMigrations();
+  if (known.some(({ executedAt }) => !executedAt)) {
+    throw new StartupError('The database has pending migrations. Run: npm run admin -- migrate');
+  }
+}
+
+function createMigrator(database: Database): Migrator {
+  const entries = Object.entries(migrations).map(([name, statements]): [string, Migration] => [
+    name,
+    {
+      async up(transaction) {
+        await sql.raw(statements).execute(transaction);
+      },
+    },
+  ]);
+  return new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(Object.fromEntries(entries)) },
+  });
+}

@@ -1,0 +1,21 @@
+import type { FastifyInstance } from 'fastify';
+import { refuse } from '../refusal';
+import { sendProblem } from './problem';
+
+/** Each of `readinessChecks` rejects while its dependency is unavailable. */
+export function registerHealthRoutes(
+  http: FastifyInstance,
+  readinessChecks: (() => Promise<void>)[],
+): void {
+  http.get('/health/live', () => ({ status: 'ok' }));
+
+  http.get('/health/ready', async (request, reply) => {
+    try {
+      await Promise.all(readinessChecks.map((runCheck) => runCheck()));
+      return { status: 'ok' };
+    } catch (error) {
+      request.log.warn({ err: error }, 'Readiness check failed');
+      return sendProblem(reply, refuse('busy'));
+    }
+  });
+}

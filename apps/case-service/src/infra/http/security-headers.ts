@@ -1,0 +1,29 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
+
+export type CspDirectives = Record<string, string[]>;
+
+const DENY_ALL: CspDirectives = {
+  defaultSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'none'"],
+  frameAncestors: ["'none'"],
+  objectSrc: ["'none'"],
+};
+
+/**
+ * Builds an `onRequest` hook whose content security policy allows only `directives`. A hook in a
+ * nested scope replaces the policy of the outer one. The headers also reach a hijacked reply.
+ */
+export function createSecurityHeadersHook(
+  directives: CspDirectives = {},
+): (request: FastifyRequest, reply: FastifyReply, done: () => void) => void {
+  const setHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: { ...DENY_ALL, ...directives } },
+    xFrameOptions: { action: 'deny' },
+  });
+  return (request, reply, done) => {
+    reply.raw.setHeader('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, done);
+  };
+}

@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { KEY_BYTES } from './sealing/cipher';
+import type { SecretKey } from './sealing/keyring';
+import { StartupError } from './startup-error';
+
+/** What `buildService` is configured with. URLs have no trailing slash. */
+export interface ServiceSettings {
+  databaseUrl: string;
+  databasePoolSize: number;
+  /** Newest first. */
+  secretKeys: SecretKey[];
+  publicUrl: string;
+  /** Where links in e-mails lead. */
+  appUrl: string;
+  backOfficeUrl: string;
+  trustedProxies: string[];
+  /** Origins other than `publicUrl` that may call the service from a browser. */
+  allowedOrigins: string[];
+  /** The built sites to serve at `/app/` and `/back-office/`. */
+  appDirectory?: string;
+  backOfficeDirectory?: string;
+}
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const listSchema = z
+  .string()
+  .transform((text) => text.split(',').flatMap((item) => item.trim() || []));
+
+const secretKeySchema = z
+  .string()
+  .regex(/^[\w.-]+:[\w+/-]+=*$/)
+  .transform((text): SecretKey => {
+    const [id = '', base64 = ''] = text.split(':');
+    return { id, bytes: Buffer.from(base64, 'base64') };
+  })
+  .refine(({ bytes }) => bytes.length === KEY_BYTES);
+
+const publicUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .transform((text) => new URL(text))
+  .refine(({ protocol, hostname }) => protocol === 'https:' || LOOPBACK_HOST.test(hostname))
+  .refine(({ href, origin }) => href === `${origin}/`)
+  .transform(({ origin }) => origin);
+
+// Each description completes the sentence "NAME must be …".
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).describe('a postgres:// URL'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10).describe('an integer from 4'),
+  SECRET_KEYS: listSchema
+    .pipe(z.array(secretKeySchema).min(1))
+    .refine((keys) => new Set(keys.map(({ id }) => id)).size === keys.length)
+    .describe('a comma-separated list of id:base64-of-32-bytes with distinct ids, newest first'),
+  PORT: z.coerce.number().int().min(1).max(65_535).describe('a port from 1 to 65535'),
+  HOST: z.union([z.hostname(), z.ipv6()]).describe('a host name or IP address to listen on'),
+  PUBLIC_URL: publicUrlSchema.describe('an https:// URL without a path (http:// on loopback)'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./ }).describe('an smtp:// or smtps:// URL'),
+  MAIL_FROM: z
+    .string()
+    .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/)
+    .describe('an e-mail address, alone or as Name <address>'),
+  MEDIA_URL: z
+    .url()
+    .regex(/^(file:\/\/\/|s3:\/\/[^/])/)
+    .describe('a file:/// or s3:// URL'),
+  TRUSTED_PROXIES: listSchema
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+    .default([])
+    .describe('a comma-separated list of IP addresses or CIDR ranges'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info')
+    .describe('debug, info, warn, error or silent'),
+});
+
+const storageEnvironmentSchema = environmentSchema.pick({ DATABASE_URL: true, SECRET_KEYS: true });
+
+export type Environment = z.output<typeof environmentSchema>;
+
+/** Throws a `StartupError` that names each missing or malformed setting. */
+export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  return parseVariables(environmentSchema, variables);
+}
+
+/** Like `readEnvironment`, for commands that need only the database and its keys. */
+export function readStorageEnvironment(
+  variables: NodeJS.ProcessEnv,
+): z.output<typeof storageEnvironmentSchema> {
+  return parseVariables(storageEnvironmentSchema, variables);
+}
+
+export function toServiceSettings(environment: Environment): ServiceSettings {
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    databasePoolSize: environment.DATABASE_POOL_SIZE,
+    secretKeys: environment.SECRET_KEYS,
+    publicUrl: environment.PUBLIC_URL,
+    appUrl: `${environment.PUBLIC_URL}/app`,
+    backOfficeUrl: `${environment.PUBLIC_URL}/back-office`,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    allowedOrigins: [],
+  };
+}
+
+function parseVariables<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
+  schema: Schema,
+  variables: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const values = Object.fromEntries(
+    Object.keys(schema.shape).map((name) => [name, variables[name]?.trim() || undefined]),
+  );
+  const result = schema.safeParse(values);
+  if (result.success) return result.data;
+
+  // A message never quotes the value, which may hold a password or key.
+  const invalidNames = new Set(result.error.issues.map(({ path }) => String(path[0])));
+  const messages = [...invalidNames].map((name) => {
+    const fault = values[name] === undefined ? 'missing' : 'malformed';
+    return `${name} is ${fault}: it must be ${schema.shape[name]?.description ?? 'set'}.`;
+  });
+  throw new StartupError(messages.join('\n'));
+}

@@ -1,0 +1,23 @@
+import type { Adapters } from './collaborators';
+import { startCardReaderPool } from './infra/card-reading/card-reader-pool';
+import { systemClock } from './infra/clock';
+import type { Logger } from './infra/logger';
+import { createSmtpMailer } from './infra/mail/smtp-mailer';
+import { openMediaStore } from './infra/media/open-media-store';
+import { createExpoPush } from './infra/push/expo-push';
+import { toServiceSettings, type Environment } from './infra/settings';
+
+export async function createProductionAdapters(
+  environment: Environment,
+  logger: Logger,
+): Promise<Adapters> {
+  return {
+    settings: toServiceSettings(environment),
+    clock: systemClock,
+    logger,
+    mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM, logger }),
+    push: createExpoPush({ accessToken: environment.EXPO_ACCESS_TOKEN, logger }),
+    media: await openMediaStore(environment.MEDIA_URL),
+    cardReader: startCardReaderPool({ logger }),
+  };
+}

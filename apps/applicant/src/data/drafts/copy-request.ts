@@ -1,0 +1,55 @@
+import type { RequestDocument, VoterRequest } from '@voter/contract';
+import { detectFileFormat, isAbroad } from '@voter/rules';
+import type { AccountScope } from '../account-scope';
+import { attachFile } from '../attachments/attach-file';
+import { getServerTime } from '../queries/use-election';
+import { downloadDocument } from '../requests/download-document';
+import { findAttachment } from '../work/unsent-work';
+import { findCardPhotos } from './card-photos';
+import { createDraft } from './draft';
+import { copyRequestFields } from './draft-fields';
+import { addDraft, updateDraft } from './update-draft';
+
+/** Starts a draft with an earlier request's data. A slot whose download fails stays empty. */
+export async function startDraftFrom(scope: AccountScope, request: VoterRequest): Promise<void> {
+  if (scope.work.getState().draft) return;
+
+  const requestId = scope.device.createId();
+  const fields = copyRequestFields(request);
+  const emptyDraft = createDraft(requestId, request.modality, getServerTime(scope));
+  addDraft(scope, { ...emptyDraft, step: 'modality', fields });
+
+  const documents = request.documents.filter((document) => isReusable(document, request));
+  await Promise.all(documents.map((document) => copyDocument(scope, requestId, document)));
+
+  const work = scope.work.getState();
+  if (work.draft?.id !== requestId) return;
+  const photoIds = findCardPhotos(work)?.photoIds;
+  const hasProof = findAttachment(work, { requestId, kind: 'address_proof' }) !== null;
+  updateDraft(scope, (draft) => ({
+    ...draft,
+    provenAddress: hasProof ? fields.address : null,
+    // Reading the same photos again would undo the person's earlier corrections.
+    reading: photoIds ? { photoIds, fields: {}, unsure: [], advice: [] } : null,
+  }));
+}
+
+function isReusable({ kind, state }: RequestDocument, { modality }: VoterRequest): boolean {
+  // An early vote's justification may be health data, which needs consent for each request.
+  const isJustification = kind === 'stay_proof' && !isAbroad(modality);
+  return state !== 'rejected' && !isJustification;
+}
+
+async function copyDocument(
+  scope: AccountScope,
+  requestId: string,
+  document: RequestDocument,
+): Promise<void> {
+  const result = await downloadDocument(scope.client, document);
+  const format = result.ok && detectFileFormat(result.value);
+  const slot = { requestId, kind: document.kind };
+  const work = scope.work.getState();
+  // During the download, the person may have filled the slot or deleted the draft.
+  if (!format || work.draft?.id !== requestId || findAttachment(work, slot)) return;
+  await attachFile(scope, slot, { bytes: result.value, format });
+}

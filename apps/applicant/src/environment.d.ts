@@ -1,6 +1,10 @@
-/** The variables that Expo inlines at build time. */
+/** The variables that are read at build time. */
 declare namespace NodeJS {
   interface ProcessEnv {
+    APP_BASE_URL?: string;
+    APP_ID?: string;
+    EAS_PROJECT_ID?: string;
+    GOOGLE_SERVICES_JSON?: string;
     EXPO_BASE_URL?: string;
     EXPO_PUBLIC_SERVICE_URL?: string;
   }

@@ -1,0 +1,48 @@
+// Draws the images in apps/applicant/assets. Run it with `npx tsx scripts/draw-app-icons.ts`.
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+
+const ACCENT = '#6E1423';
+const WHITE = '#FFFFFF';
+
+/** A ballot going into a box, on a grid of 24 units. */
+const GRID_UNITS = 24;
+const OUTLINE_PATH = 'M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14';
+const CHECK_PATH = 'M9.5 8.5l2 2l3-4';
+
+interface IconDesign {
+  sidePixels: number;
+  /** The share of the image's side that the grid covers. */
+  coverage: number;
+  ink: string;
+  check?: string;
+  background?: string;
+}
+
+const designs: Record<string, IconDesign> = {
+  icon: { sidePixels: 1024, coverage: 0.72, ink: WHITE, background: ACCENT },
+  // Android's masks keep only a central circle of 61% of the side.
+  'adaptive-icon': { sidePixels: 1024, coverage: 0.48, ink: WHITE },
+  'notification-icon': { sidePixels: 96, coverage: 1, ink: WHITE },
+  favicon: { sidePixels: 48, coverage: 0.86, ink: WHITE, background: ACCENT },
+  splash: { sidePixels: 1024, coverage: 0.8, ink: '#1A1717', check: ACCENT },
+  'splash-dark': { sidePixels: 1024, coverage: 0.8, ink: '#F4F0EC', check: '#EDB3BA' },
+};
+
+function drawIcon({ sidePixels, coverage, ink, check = ink }: IconDesign): string {
+  const side = GRID_UNITS / coverage;
+  const origin = (GRID_UNITS - side) / 2;
+  const strokeWidth = sidePixels < 100 ? 2 : 1.3;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${sidePixels}" height="${sidePixels}"
+      viewBox="${origin} ${origin} ${side} ${side}" fill="none" stroke-width="${strokeWidth}">
+    <path d="${OUTLINE_PATH}" stroke="${ink}" />
+    <path d="${CHECK_PATH}" stroke="${check}" />
+  </svg>`;
+}
+
+for (const [name, design] of Object.entries(designs)) {
+  const { background } = design;
+  await sharp(Buffer.from(drawIcon(design)))
+    .flatten(background ? { background } : false)
+    .toFile(fileURLToPath(new URL(`../apps/applicant/assets/${name}.png`, import.meta.url)));
+}

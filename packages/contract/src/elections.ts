@@ -11,6 +11,8 @@ import {
   noteSchema,
 } from './primitives';
 
+export const MAX_AUTHORITY_PHONES = 10;
+
 const linkSchema = z.url({ protocol: /^https$/ }).max(500);
 
 /** What an admin enters. The authority and privacy notice are required, so any election can be current. */
@@ -48,7 +50,7 @@ const electionDefinitionSchema = z.object({
         }),
       )
       .min(1)
-      .max(10),
+      .max(MAX_AUTHORITY_PHONES),
   }),
   privacyNotice: z.object({
     version: labelSchema,

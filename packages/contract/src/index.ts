@@ -2,6 +2,7 @@ export type { Account, AccountExport } from './accounts';
 export { auditActions, type AuditAction } from './audit-actions';
 export type { Case, CaseNote, Check, Revision } from './case';
 export type { CurrentElection, Election, ElectionDefinition, ManagedElection } from './elections';
+export { MAX_AUTHORITY_PHONES } from './elections';
 export type { Endpoint } from './endpoint';
 export * from './endpoints';
 export type { Locality } from './locations';

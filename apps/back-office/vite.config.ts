@@ -1,0 +1,24 @@
+import react from '@vitejs/plugin-react';
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+import { defineConfig, normalizePath } from 'vite';
+import { viteStaticCopy } from 'vite-plugin-static-copy';
+
+const pdfjsDirectory = normalizePath(
+  dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json')),
+);
+
+export default defineConfig({
+  base: '/back-office/',
+  plugins: [
+    react(),
+    // pdf.js fetches these by file name when a PDF needs them, so they cannot be bundled.
+    viteStaticCopy({
+      silent: true,
+      targets: ['cmaps', 'iccs', 'standard_fonts', 'wasm'].map((name) => ({
+        src: `${pdfjsDirectory}/${name}`,
+        dest: 'pdfjs',
+      })),
+    }),
+  ],
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { TextField } from '../../ui/text-field';
+import { codePaths } from '../field-paths';
+import { useFormValue } from '../use-form-value';
+import { useRequestField } from '../use-request-field';
+import { getInputTraits, getReturnKeyProps } from './input-traits';
+import type { RequestFieldProps } from './request-field-props';
+
+interface TypedFieldProps extends RequestFieldProps {
+  prefix?: ReactNode;
+}
+
+export function TypedField({ path, warning, focusNext, ...props }: TypedFieldProps): ReactNode {
+  const isCode = codePaths.includes(path) || path === 'card.validityYear';
+  const field = useRequestField(path, { isLive: isCode });
+  const addressCountry = useFormValue('address.country');
+  return (
+    <TextField
+      {...props}
+      {...field}
+      {...getInputTraits(path, addressCountry)}
+      {...getReturnKeyProps(focusNext)}
+      isCode={isCode}
+      warning={warning ?? field.warning}
+    />
+  );
+}

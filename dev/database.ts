@@ -89,7 +89,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 /** Runs one statement in the maintenance database of the server that `databaseUrl` names. */
-async function queryServer<Row extends pg.QueryResultRow>(
+export async function queryServer<Row extends pg.QueryResultRow>(
   databaseUrl: string,
   statement: string,
   parameters: string[] = [],

@@ -1,22 +1,42 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { documentKinds, isAbroad, isDocumentRequired, type DocumentKind } from '@voter/rules';
-import { expect } from 'vitest';
 import { generatePerson, toRequestFields } from '../../dev/samples/person';
-import type { createCaller } from './caller';
+import { issueToken } from '../../dev/stand-ins/token-issuer';
+import { createCaller } from './caller';
 import { createPageImage } from './files';
 
 let personCount = 0;
 let imageCount = 0;
 
+/** `hasConsented: false` gives an account as it is just after its first sign-in. */
+export async function createApplicant(
+  { url, collaborators, election },
+  { sub = randomUUID(), email = `${sub}@example.org`, hasConsented = true } = {},
+) {
+  const token = await issueToken(collaborators, { sub, email });
+  const call = createCaller(url, token);
+  const body = hasConsented ? { consentVersion: election.privacyNotice.version } : {};
+  const response = await call('PATCH /account', { body });
+  assert.equal(response.status, 200, JSON.stringify(response.body));
+  return {
+    accountId: response.body.id,
+    email,
+    token,
+    call,
+    ...createApplicantActions(call, election.id),
+  };
+}
+
 /** The steps of an applicant's journey. Each asserts that it succeeded. */
-export function createApplicantActions(call: ReturnType<typeof createCaller>, electionId: string) {
+function createApplicantActions(call: ReturnType<typeof createCaller>, electionId: string) {
   async function uploadFile(requestId: string, kind: DocumentKind, content?: Buffer) {
     const body = new FormData();
     body.set('requestId', requestId);
     body.set('kind', kind);
     body.set('file', new Blob([content ?? (await createDistinctImage())]));
     const response = await call('POST /uploads', { body });
-    expect(response).toMatchObject({ status: 201, body: { mediaId: expect.any(String) } });
+    assert.equal(response.status, 201, JSON.stringify(response.body));
     return response.body.mediaId;
   }
 
@@ -49,14 +69,14 @@ export function createApplicantActions(call: ReturnType<typeof createCaller>, el
 
   async function readRequest(id: string) {
     const response = await call('GET /requests/:id', { params: { id } });
-    expect(response.status).toBe(200);
+    assert.equal(response.status, 200, JSON.stringify(response.body));
     return response.body;
   }
 
   /** Gives the whole request. */
   async function submitRequest(overrides = {}) {
     const response = await call('POST /requests', { body: await prepareSubmission(overrides) });
-    expect(response.body).toHaveProperty('folio');
+    assert.equal(response.status, 201, JSON.stringify(response.body));
     return readRequest(response.body.id);
   }
 

@@ -1,5 +1,5 @@
+import assert from 'node:assert/strict';
 import { endpoints, problemSchema, type EndpointName } from '@voter/contract';
-import { expect } from 'vitest';
 
 export interface CallOptions {
   params?: Record<string, string>;
@@ -46,6 +46,6 @@ async function readBody(name: EndpointName, response: Response) {
 
   const body = await response.json();
   // Parsing drops unknown keys, so this also fails on a field that the contract does not have.
-  expect(body).toEqual(schema.parse(body));
+  assert.deepEqual(body, schema.parse(body));
   return body;
 }

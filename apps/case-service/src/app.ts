@@ -3,10 +3,26 @@ import { jobs, sweeps } from './background-work';
 import type { Adapters, Collaborators } from './collaborators';
 import { addAccountRoutes } from './features/accounts/account-routes';
 import { checkAccount } from './features/accounts/check-account';
+import { addAuditRoutes } from './features/audit/audit-routes';
+import { addCardReadingRoutes } from './features/card-readings/card-reading-routes';
+import { addDataRightsRoutes } from './features/data-rights/data-rights-routes';
 import { createElectionCache } from './features/elections/election-cache';
 import { addElectionRoutes } from './features/elections/election-routes';
+import { addLocationRoutes } from './features/locations/location-routes';
+import { addReceiptRoutes } from './features/receipts/receipt-routes';
+import { addDashboardRoutes } from './features/dashboard/dashboard-routes';
+import { addListRoutes } from './features/lists/list-routes';
+import { addQueueRoutes } from './features/queues/queue-routes';
+import { addReviewRoutes } from './features/review/review-routes';
 import { addRequestRoutes } from './features/requests/request-routes';
+import { addDownloadRoutes } from './features/uploads/download-routes';
+import { addUploadRoutes } from './features/uploads/upload-routes';
+import { createAuthenticator } from './features/sign-in/authenticate';
+import { registerSignInRoutes } from './features/sign-in/sign-in-routes';
+import { addStaffRoutes } from './features/staff/staff-routes';
 import { pingDatabase } from './infra/database/database';
+import { createFileProcessor } from './infra/file-processing/file-processor';
+import { createGeocoder } from './infra/geocoding/geocoder';
 import { registerHealthRoutes } from './infra/http/health';
 import { createRouter, type Router } from './infra/http/router';
 import { createHttpServer } from './infra/http/server';
@@ -32,25 +48,45 @@ export async function buildService(adapters: Adapters): Promise<Service> {
     database,
     sealer,
     elections: createElectionCache(storage.cacheDatabase),
+    fileProcessor: createFileProcessor(logger),
+    geocoder: createGeocoder(logger),
   };
 
   const http = await createHttpServer(settings, logger);
   registerHealthRoutes(http, [() => pingDatabase(database), media.checkReadiness]);
+  await registerSignInRoutes(http, collaborators);
 
   const router = createRouter(http, collaborators, {
-    authenticate: () => Promise.resolve(null),
+    authenticate: createAuthenticator(collaborators),
     checkAccount: (accountId, check) => checkAccount(collaborators, accountId, check),
   });
   addElectionRoutes(router, collaborators);
   addAccountRoutes(router, collaborators);
+  addDataRightsRoutes(router, collaborators);
+  addUploadRoutes(router, collaborators);
+  addDownloadRoutes(router, collaborators);
+  addCardReadingRoutes(router, collaborators);
+  addLocationRoutes(router, collaborators);
   addRequestRoutes(router, collaborators);
+  addReviewRoutes(router, collaborators);
+  addQueueRoutes(router, collaborators);
+  addDashboardRoutes(router, collaborators);
+  addListRoutes(router, collaborators);
+  addAuditRoutes(router, collaborators);
+  addStaffRoutes(router, collaborators);
+  addReceiptRoutes(router, collaborators);
 
   const jobRunner = createJobRunner(collaborators, { pool, jobs, sweeps });
 
   async function close(): Promise<void> {
     await Promise.all([http.close(), jobRunner.stop()]);
     mailer.close();
-    await Promise.all([cardReader.close(), storage.close()]);
+    await Promise.all([
+      cardReader.close(),
+      collaborators.fileProcessor.close(),
+      collaborators.geocoder.close(),
+      storage.close(),
+    ]);
   }
 
   return { http, jobRunner, collaborators, routePolicies: router.policies, close };

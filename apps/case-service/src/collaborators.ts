@@ -2,6 +2,8 @@ import type { ElectionCache } from './features/elections/election-cache';
 import type { CardReaderPool } from './infra/card-reading/card-reader-pool';
 import type { Clock } from './infra/clock';
 import type { Database } from './infra/database/database';
+import type { FileProcessor } from './infra/file-processing/file-processor';
+import type { Geocoder } from './infra/geocoding/geocoder';
 import type { Logger } from './infra/logger';
 import type { Mailer } from './infra/mail/mailer';
 import type { MediaStore } from './infra/media/media-store';
@@ -25,4 +27,6 @@ export interface Collaborators extends Adapters {
   database: Database;
   sealer: Sealer;
   elections: ElectionCache;
+  fileProcessor: FileProcessor;
+  geocoder: Geocoder;
 }

@@ -3,12 +3,15 @@ import { KEY_BYTES } from './sealing/cipher';
 import type { SecretKey } from './sealing/keyring';
 import { StartupError } from './startup-error';
 
-/** What `buildService` is configured with. URLs have no trailing slash. */
-export interface ServiceSettings {
+export interface StorageSettings {
   databaseUrl: string;
   databasePoolSize: number;
   /** Newest first. */
   secretKeys: SecretKey[];
+}
+
+/** What `buildService` is configured with. URLs have no trailing slash. */
+export interface ServiceSettings extends StorageSettings {
   publicUrl: string;
   /** Where links in e-mails lead. */
   appUrl: string;
@@ -16,6 +19,8 @@ export interface ServiceSettings {
   trustedProxies: string[];
   /** Origins other than `publicUrl` that may call the service from a browser. */
   allowedOrigins: string[];
+  /** Sign-in may also return to these: http(s) URIs for the web client, others for the phone's. */
+  extraRedirectUris?: string[];
   /** The built sites to serve at `/app/` and `/back-office/`. */
   appDirectory?: string;
   backOfficeDirectory?: string;
@@ -74,7 +79,11 @@ const environmentSchema = z.object({
     .describe('debug, info, warn, error or silent'),
 });
 
-const storageEnvironmentSchema = environmentSchema.pick({ DATABASE_URL: true, SECRET_KEYS: true });
+const storageEnvironmentSchema = environmentSchema.pick({
+  DATABASE_URL: true,
+  DATABASE_POOL_SIZE: true,
+  SECRET_KEYS: true,
+});
 
 export type Environment = z.output<typeof environmentSchema>;
 
@@ -84,22 +93,28 @@ export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
 }
 
 /** Like `readEnvironment`, for commands that need only the database and its keys. */
-export function readStorageEnvironment(
-  variables: NodeJS.ProcessEnv,
-): z.output<typeof storageEnvironmentSchema> {
-  return parseVariables(storageEnvironmentSchema, variables);
+export function readStorageSettings(variables: NodeJS.ProcessEnv): StorageSettings {
+  return toStorageSettings(parseVariables(storageEnvironmentSchema, variables));
 }
 
 export function toServiceSettings(environment: Environment): ServiceSettings {
   return {
-    databaseUrl: environment.DATABASE_URL,
-    databasePoolSize: environment.DATABASE_POOL_SIZE,
-    secretKeys: environment.SECRET_KEYS,
+    ...toStorageSettings(environment),
     publicUrl: environment.PUBLIC_URL,
     appUrl: `${environment.PUBLIC_URL}/app`,
     backOfficeUrl: `${environment.PUBLIC_URL}/back-office`,
     trustedProxies: environment.TRUSTED_PROXIES,
     allowedOrigins: [],
+  };
+}
+
+function toStorageSettings(
+  environment: z.output<typeof storageEnvironmentSchema>,
+): StorageSettings {
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    databasePoolSize: environment.DATABASE_POOL_SIZE,
+    secretKeys: environment.SECRET_KEYS,
   };
 }
 

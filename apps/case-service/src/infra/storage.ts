@@ -5,7 +5,7 @@ import { migrateJobQueue } from './jobs/job-runner';
 import type { Logger } from './logger';
 import { createMissingKeys, loadWorkingKeys } from './sealing/keyring';
 import { createSealer, type Sealer } from './sealing/sealer';
-import type { ServiceSettings } from './settings';
+import type { StorageSettings } from './settings';
 
 export interface Storage {
   pool: Pool;
@@ -21,7 +21,7 @@ export interface Storage {
 
 /** Brings the schema up to date and creates the working keys. Gives the migrations it applied. */
 export async function migrateStorage(
-  { databaseUrl, secretKeys }: Pick<ServiceSettings, 'databaseUrl' | 'secretKeys'>,
+  { databaseUrl, secretKeys }: Pick<StorageSettings, 'databaseUrl' | 'secretKeys'>,
   logger: Logger,
 ): Promise<string[]> {
   const pool = createPool(databaseUrl, 1, logger);
@@ -37,10 +37,7 @@ export async function migrateStorage(
 }
 
 /** Throws a `StartupError` if migrations are pending or `secretKeys` do not open the data. */
-export async function openStorage(
-  settings: Pick<ServiceSettings, 'databaseUrl' | 'databasePoolSize' | 'secretKeys'>,
-  logger: Logger,
-): Promise<Storage> {
+export async function openStorage(settings: StorageSettings, logger: Logger): Promise<Storage> {
   const pool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
   const cachePool = createPool(settings.databaseUrl, 1, logger);
   const database = createDatabase(pool);

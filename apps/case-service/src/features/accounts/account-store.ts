@@ -58,6 +58,21 @@ export async function listAccounts(
   return Promise.all(rows.map((row) => openAccount(sealer, row)));
 }
 
+/** Holds the row until `transaction` ends. Gives false after erasure. */
+export async function lockAccount(transaction: Database, id: string): Promise<boolean> {
+  const row = await transaction
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function deleteAccount(transaction: Database, id: string): Promise<void> {
+  await transaction.deleteFrom('accounts').where('id', '=', id).execute();
+}
+
 export function findConsent(
   database: Database,
   id: string,

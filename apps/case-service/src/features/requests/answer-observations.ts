@@ -38,6 +38,7 @@ export async function answerObservations(
         status: getNextStatus(request, 'respond'),
         observations: request.observations.map((entry) => markAnswered(entry, replies, now)),
         editableFields: [],
+        awaitedUntil: null,
       },
       auditAction: 'request_answered',
       notice: 'answered',

@@ -25,6 +25,7 @@ export async function cancelRequest(
         status: getNextStatus(request, 'cancel'),
         cancellation: { reason, details: tidyNote(details) },
         editableFields: [],
+        awaitedUntil: null,
         claim: null,
       },
       auditAction: 'request_cancelled',

@@ -5,7 +5,10 @@ import type { Database } from '../../infra/database/database';
 import type { Actor, Call } from '../../infra/http/principal';
 import { writeOnce } from '../../infra/idempotency/write-once';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
+import type { Sealer } from '../../infra/sealing/sealer';
 import { recordAudit } from '../audit/audit-store';
+import { hasListRowChanged } from '../lists/list-row';
+import { markListEntry } from '../lists/list-store';
 import { insertNotice } from '../notices/notice-store';
 import { findRequest, lockRequest, updateRequest } from './request-store';
 import type { StoredRequest } from './stored-request';
@@ -30,7 +33,7 @@ export interface ChangeContext {
 }
 
 /** Null means that there is nothing to change. */
-type Decision = RequestChange | Refusal | null;
+export type Decision = RequestChange | Refusal | null;
 
 /**
  * The one way to change a submitted request. In one transaction it locks the request, asks
@@ -54,18 +57,34 @@ export async function changeRequest(
     const change = await decide({ request, election, now, transaction });
     if (change === null || isRefusal(change)) return change;
 
-    changed = applyChange(request, change, now);
-    const conflict = await updateRequest(transaction, sealer, changed);
-    if (conflict) return conflict;
-    await recordAudit(transaction, call, { action: change.auditAction, requestId });
-    if (change.notice) {
-      await insertNotice(transaction, { requestId, kind: change.notice, createdAt: now });
-    }
+    const saved = await saveChange(transaction, sealer, call, request, change);
+    if (isRefusal(saved)) return saved;
+    changed = saved;
     return null;
   });
 
   if (refusal) return refusal;
   return changed ?? (await findRequest(database, sealer, requestId)) ?? refuse('not_found');
+}
+
+/** For a use case that locks `request` itself. After a refusal, `transaction` must roll back. */
+export async function saveChange(
+  transaction: Database,
+  sealer: Sealer,
+  call: Call,
+  request: StoredRequest,
+  change: RequestChange,
+): Promise<StoredRequest | Refusal> {
+  const { id: requestId } = request;
+  const changed = applyChange(request, change, call.now);
+  const conflict = await updateRequest(transaction, sealer, changed);
+  if (conflict) return conflict;
+  await recordAudit(transaction, call, { action: change.auditAction, requestId });
+  if (change.notice) {
+    await insertNotice(transaction, { requestId, kind: change.notice, createdAt: call.now });
+  }
+  if (hasListRowChanged(request, changed)) await markListEntry(transaction, changed);
+  return changed;
 }
 
 function isVisibleTo(request: StoredRequest, actor: Actor): boolean {

@@ -19,7 +19,7 @@ export async function editRequest(
     const revised = await reviseContent(context, changes);
     if (isRefusal(revised)) return revised;
     if (revised.changedTargets.length === 0) return null;
-    return { updates: revised.updates, auditAction: 'request_edited' };
+    return { updates: { ...revised.updates, awaitedUntil: null }, auditAction: 'request_edited' };
   });
   return isRefusal(result) ? result : readRequest(collaborators, call.actor.accountId, requestId);
 }

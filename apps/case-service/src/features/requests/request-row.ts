@@ -1,4 +1,4 @@
-import { foldName, getAnswerDeadline, isActive } from '@voter/rules';
+import { foldName, getQueue, isActive } from '@voter/rules';
 import type { RequestRow } from '../../infra/database/tables/requests';
 import type { Sealer } from '../../infra/sealing/sealer';
 import type { StoredRequest } from './stored-request';
@@ -31,7 +31,6 @@ export const lookupHashes = {
 export function toRequestRow(sealer: Sealer, { claim, ...request }: StoredRequest): RequestRow {
   const { card, person, observations, rejection } = request;
   const decision = request.statusEvents.find(({ to }) => to === 'accepted' || to === 'rejected');
-  const answerDeadline = request.status === 'observed' ? getAnswerDeadline(observations) : null;
   const reasons = rejection ? [...observations, rejection] : observations;
   const sealedRequest: SealedRequest = { format: SEALED_FORMAT, request };
   return {
@@ -47,7 +46,8 @@ export function toRequestRow(sealer: Sealer, { claim, ...request }: StoredReques
     submitted_at: new Date(request.submittedAt),
     updated_at: new Date(request.updatedAt),
     decided_at: toOptionalDate(decision?.at),
-    answer_due_at: toOptionalDate(answerDeadline),
+    queue: getQueue(request),
+    awaited_until: toOptionalDate(request.awaitedUntil),
     reason_codes: [...new Set(reasons.map(({ reasonCode }) => reasonCode))],
     claim_staff_id: claim?.staffId ?? null,
     claim_expires_at: toOptionalDate(claim?.expiresAt),

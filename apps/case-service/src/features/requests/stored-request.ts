@@ -40,6 +40,8 @@ export interface StoredRequest extends RequestFields {
   statusEvents: Omit<StatusEvent, 'requestId'>[];
   revisions: Revision[];
   editableFields: Target[];
+  /** Until when the case waits for an answer or an edit; see `getQueue`. */
+  awaitedUntil: string | null;
   rejection: VoterRequest['rejection'];
   cancellation: { reason: CancelReason; details: string | null } | null;
   /** It may have expired; see `isClaimLive`. */

@@ -133,6 +133,7 @@ function createRequest(
     statusEvents: [{ id: randomUUID(), from: 'draft', to: 'submitted', at, note: null }],
     revisions: [],
     editableFields: [],
+    awaitedUntil: null,
     rejection: null,
     cancellation: null,
     claim: null,

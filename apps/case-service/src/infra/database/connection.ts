@@ -14,7 +14,9 @@ export class DatabaseUnavailableError extends Error {
   override name = 'DatabaseUnavailableError';
 
   constructor(cause: unknown) {
-    super('The database is unavailable', { cause });
+    // When both IPv4 and IPv6 fail, Node gives an AggregateError with an empty message.
+    const reason = (cause instanceof Error && cause.message) || 'no server answers';
+    super(`The database is unavailable: ${reason}`, { cause });
   }
 }
 

@@ -16,6 +16,9 @@ export interface Input {
 export function parseInput(endpoint: Endpoint, request: FastifyRequest): Input | Refusal {
   const params = endpoint.params?.safeParse(request.params);
   if (params?.error) return refuse('not_found');
+  if (request.mediaType === 'multipart/form-data' && !endpoint.consumes) {
+    return refuse('unsupported_media_type');
+  }
   if (exceedsDepth(request.body, MAX_JSON_DEPTH)) {
     return refuse('invalid', { errors: [{ path: '', code: 'too_deep', count: MAX_JSON_DEPTH }] });
   }

@@ -14,6 +14,7 @@ export const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 export const rateLimits = {
   read: { max: 5000, timeWindow: 1000 },
   write: { max: 600, timeWindow: MINUTE_MS },
+  document: { max: 60, timeWindow: MINUTE_MS },
   staff: { max: 6000, timeWindow: MINUTE_MS },
 } as const;
 

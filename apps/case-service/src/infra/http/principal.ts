@@ -9,6 +9,7 @@ export interface StaffPrincipal {
   kind: 'staff';
   staffId: string;
   role: StaffRole;
+  sessionId: string;
 }
 
 export type Principal = ApplicantPrincipal | StaffPrincipal;

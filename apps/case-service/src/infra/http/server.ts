@@ -39,6 +39,8 @@ export async function createHttpServer(
   http.addHook('onRequest', setSecurityHeaders);
   registerRequestLog(http);
   registerJsonParser(http);
+  // A multipart body is left unread, for its route's handler to stream.
+  http.addContentTypeParser('multipart/form-data', (_request, _payload, done) => done(null));
 
   if (settings.allowedOrigins.length > 0) {
     await http.register(cors, {

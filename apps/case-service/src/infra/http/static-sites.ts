@@ -28,6 +28,7 @@ export async function registerStaticSites(
 ): Promise<void> {
   if (appDirectory) {
     await http.register(createSitePlugin(appDirectory, appPolicy), { prefix: '/app' });
+    http.get('/', (_request, reply) => reply.redirect('/app/'));
   }
   if (backOfficeDirectory) {
     await http.register(createSitePlugin(backOfficeDirectory, backOfficePolicy), {

@@ -53,15 +53,13 @@ export function createMissingKeys(database: Database, secretKeys: SecretKey[]): 
  * Rewraps every working key with the newest secret key and adds a sealing key for new data.
  * Gives that key's generation.
  */
-export function rotateKeys(database: Database, secretKeys: SecretKey[]): Promise<number> {
-  return runTransaction(database, async (transaction) => {
-    await lockKeyRows(transaction);
-    const existing = await loadWorkingKeys(transaction, secretKeys);
-    const sealingKey = generateKey('sealing', getNewestKey(existing, 'sealing').generation + 1);
-    const rows = [...existing, sealingKey].map((workingKey) => wrapKey(workingKey, secretKeys));
-    await saveKeyRows(transaction, rows);
-    return sealingKey.generation;
-  });
+export async function rotateKeys(transaction: Database, secretKeys: SecretKey[]): Promise<number> {
+  await lockKeyRows(transaction);
+  const existing = await loadWorkingKeys(transaction, secretKeys);
+  const sealingKey = generateKey('sealing', getNewestKey(existing, 'sealing').generation + 1);
+  const rows = [...existing, sealingKey].map((workingKey) => wrapKey(workingKey, secretKeys));
+  await saveKeyRows(transaction, rows);
+  return sealingKey.generation;
 }
 
 function generateKey(purpose: KeyPurpose, generation: number): WorkingKey {

@@ -1,4 +1,4 @@
-import type { Modality, ReasonCode, Status } from '@voter/rules';
+import type { Modality, Queue, ReasonCode, Status } from '@voter/rules';
 
 export interface RequestRow {
   id: string;
@@ -13,7 +13,8 @@ export interface RequestRow {
   submitted_at: Date;
   updated_at: Date;
   decided_at: Date | null;
-  answer_due_at: Date | null;
+  queue: Queue | null;
+  awaited_until: Date | null;
   reason_codes: ReasonCode[];
   claim_staff_id: string | null;
   claim_expires_at: Date | null;

@@ -1,5 +1,7 @@
-/** A fault in the developer's environment. Its message says what to change, so it has no stack. */
-export class SetupError extends Error {
+import { StartupError } from '../apps/case-service/src/infra/startup-error';
+
+/** A fault in the developer's environment. It has no stack trace, which would bury the advice. */
+export class SetupError extends StartupError {
   override name = 'SetupError';
   override stack = this.message;
 }

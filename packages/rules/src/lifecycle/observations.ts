@@ -25,7 +25,8 @@ export interface Answers {
 export const DEFAULT_DUE_DAYS = 10;
 export const MIN_DUE_DAYS = 5;
 const MIN_NOTICE_DAYS = 4;
-const REMINDER_HOURS = [72, 24];
+/** Hours before the deadline, in descending order. */
+export const REMINDER_HOURS = [72, 24];
 
 export function getDefaultDueAt(now: Date): Date {
   return addMilliseconds(now, DEFAULT_DUE_DAYS * DAY_MS);

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import type { Database } from '../../infra/database/database';
+
+export type Dimension =
+  | 'status'
+  | 'modality'
+  | 'country'
+  | 'reason'
+  | 'submitted_day'
+  | 'backlog_hour'
+  | 'decision_days'
+  | 'decision_seconds';
+
+export interface Tally {
+  dimension: Dimension;
+  key: string;
+  amount: number;
+}
+
+/** Includes the deltas that are not merged yet, so every count is exact. */
+const currentTallies = sql`(
+  select * from tallies
+  union all
+  select expanded.* from tally_deltas as delta, expand_tally_delta(delta) as expanded
+) as current_tallies`;
+
+/** Largest first. Hours of submission are grouped into the days of `timeZone`. */
+export async function listTallies(
+  database: Database,
+  electionId: string,
+  timeZone: string,
+): Promise<Tally[]> {
+  const { rows } = await sql<Tally>`
+    select
+      replace(dimension, 'submitted_hour', 'submitted_day') as dimension,
+      case dimension
+        when 'submitted_hour'
+        then to_char(to_timestamp(key::bigint * 3600) at time zone ${timeZone}, 'YYYY-MM-DD')
+        else key
+      end as key,
+      sum(amount)::float8 as amount
+    from ${currentTallies}
+    where election_id = ${electionId} and dimension <> 'queue'
+    group by 1, 2 having sum(amount) > 0
+    order by 3 desc, 2
+  `.execute(database);
+  return rows;
+}
+
+/** Counts the cases of every election in each queue, claimed ones included. */
+export async function sumQueueTallies(database: Database): Promise<Map<string, number>> {
+  const { rows } = await sql<Pick<Tally, 'key' | 'amount'>>`
+    select key, sum(amount)::float8 as amount from ${currentTallies}
+    where dimension = 'queue' group by key
+  `.execute(database);
+  return new Map(rows.map(({ key, amount }) => [key, amount]));
+}
+
+/** Does nothing while another process is merging, because two merges could deadlock. */
+export async function mergeTallyDeltas(database: Database): Promise<void> {
+  await sql`
+    with merged as (
+      delete from tally_deltas
+      where (select pg_try_advisory_xact_lock(hashtext('merge-tally-deltas')))
+      returning tally_deltas as delta
+    )
+    insert into tallies
+    select election_id, dimension, key, sum(amount) from merged, expand_tally_delta(delta)
+    group by election_id, dimension, key having sum(amount) <> 0
+    on conflict (dimension, election_id, key) do update set amount = tallies.amount + excluded.amount
+  `.execute(database);
+}

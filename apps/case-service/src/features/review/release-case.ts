@@ -1,0 +1,20 @@
+import type { Case } from '@voter/contract';
+import { canReleaseClaim } from '@voter/rules';
+import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
+import { changeRequest } from '../requests/change-request';
+import { readCase } from './read-case';
+import { toStaffContext, type ReviewCollaborators, type StaffCall } from './staff-call';
+
+export async function releaseCase(
+  collaborators: ReviewCollaborators,
+  call: StaffCall,
+  requestId: string,
+): Promise<Case | Refusal> {
+  const result = await changeRequest(collaborators, call, requestId, ({ request }) => {
+    if (!request.claim) return null;
+    const { staff } = toStaffContext(call, request);
+    if (!canReleaseClaim(request.claim, staff)) return refuse('claimed_by_other');
+    return { updates: { claim: null }, auditAction: 'case_released', keepsVersion: true };
+  });
+  return isRefusal(result) ? result : readCase(collaborators, call, requestId);
+}

@@ -1,0 +1,9 @@
+module.exports = {
+  // Generous, because the first test of a file also waits for Babel.
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.native.test.ts?(x)'],
+    clearMocks: true,
+  })),
+};

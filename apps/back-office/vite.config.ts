@@ -10,6 +10,8 @@ const pdfjsDirectory = normalizePath(
 
 export default defineConfig({
   base: '/back-office/',
+  // Staff load the site once a day, and its pages are already split by route.
+  build: { chunkSizeWarningLimit: 1000 },
   plugins: [
     react(),
     // pdf.js fetches these by file name when a PDF needs them, so they cannot be bundled.

@@ -11,7 +11,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon: Icon, title, hint }: EmptyStateProps): ReactNode {
   return (
     <Stack role="status" align="center" ta="center" gap={4} p="xl" bg="var(--surface)">
-      <Icon size={32} color="var(--accent)" absoluteStrokeWidth />
+      <Icon size={32} color="var(--accent)" nonScalingStroke />
       <Text ff="heading" fw={700} size="xl">
         {title}
       </Text>

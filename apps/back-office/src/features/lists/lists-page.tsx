@@ -61,7 +61,7 @@ function ExportTable({ exports }: { exports: ListExport[] }): ReactNode {
     <DataTable
       label={t('lists.history')}
       rows={exports}
-      getRowKey={(row) => row.number}
+      getRowKey={(row) => `${row.modality}:${row.number}`}
       columns={[
         { title: t('lists.number'), render: (row) => <b>{row.number}</b> },
         { title: t('common.modality'), render: (row) => t(`common.modalities.${row.modality}`) },

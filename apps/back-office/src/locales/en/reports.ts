@@ -73,6 +73,7 @@ export const audit = {
     case_rejected: 'Rejected the request',
     case_revoked: 'Revoked the acceptance',
     case_expired: 'Rejected after the deadline',
+    case_requeued: 'Returned the case to staff',
     observations_extended: 'Extended the deadline',
     observations_withdrawn: 'Withdrew observations',
     note_added: 'Added a note',

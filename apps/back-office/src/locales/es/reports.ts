@@ -73,6 +73,7 @@ export const audit = {
     case_rejected: 'Rechazó la solicitud',
     case_revoked: 'Revocó la aceptación',
     case_expired: 'Rechazó por plazo vencido',
+    case_requeued: 'Devolvió el caso al personal',
     observations_extended: 'Amplió el plazo',
     observations_withdrawn: 'Retiró observaciones',
     note_added: 'Agregó una nota',

@@ -21,23 +21,26 @@ export function useDocumentFile(document: RequestDocument): DocumentFileLoad {
   const [load, setLoad] = useState<FileLoad>({ state: 'loading' });
   const [attempt, setAttempt] = useState(0);
 
-  const loadFile = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      const file = await decodeFile(await downloadFile(document, signal));
-      if (signal.aborted) {
-        file.dispose();
-        return;
-      }
-      signal.addEventListener('abort', file.dispose);
-      setLoad({ state: 'ready', file });
-    } catch {
-      if (!signal.aborted) setLoad({ state: 'failed' });
-    }
-  });
+  const loadFile = useEffectEvent(async (signal: AbortSignal) =>
+    decodeFile(await downloadFile(document, signal)),
+  );
 
   useEffect(() => {
     const controller = new AbortController();
-    void loadFile(controller.signal);
+    const { signal } = controller;
+    loadFile(signal).then(
+      (file) => {
+        if (signal.aborted) {
+          file.dispose();
+          return;
+        }
+        signal.addEventListener('abort', file.dispose);
+        setLoad({ state: 'ready', file });
+      },
+      () => {
+        if (!signal.aborted) setLoad({ state: 'failed' });
+      },
+    );
     return () => {
       controller.abort();
       setLoad({ state: 'loading' });

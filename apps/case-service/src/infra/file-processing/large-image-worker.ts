@@ -1,0 +1,1 @@
+export { normalizeImage as default } from './normalize-image';

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, rename } from 'node:fs/promises';
+import { createPageImage } from './files';
+
+/** Sends an upload and gives the response, whatever its status. Each part has a valid default. */
+export async function sendUpload(applicant, { idempotencyKey, ...parts } = {}) {
+  const body = new FormData();
+  body.set('requestId', parts.requestId ?? randomUUID());
+  body.set('kind', parts.kind ?? 'address_proof');
+  body.set('file', new Blob([await (parts.file ?? createPageImage().jpeg().toBuffer())]));
+  return applicant.call('POST /uploads', { body, idempotencyKey });
+}
+
+export async function listStoredMediaIds({ mediaDirectory }) {
+  const entries = await readdir(mediaDirectory, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+export async function runWithoutMediaStore({ mediaDirectory }, task) {
+  await rename(mediaDirectory, `${mediaDirectory}-away`);
+  return task().finally(() => rename(`${mediaDirectory}-away`, mediaDirectory));
+}

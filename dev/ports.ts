@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
 import { SetupError } from './setup-error';
 
 export type Ports = Record<'service' | 'console' | 'app' | 'backOffice', number>;
@@ -33,6 +34,10 @@ export async function reservePort(
   // A listening TCP server always reports an AddressInfo.
   const { port } = placeholder.address() as AddressInfo;
   return { port, release: () => once(placeholder.close(), 'close') };
+}
+
+export async function waitUntilListening(port: number): Promise<void> {
+  while (!(await isListening(port))) await delay(200);
 }
 
 // Connects instead of binding: macOS lets a loopback listener share its port with a wildcard one.

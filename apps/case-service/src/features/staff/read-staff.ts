@@ -1,0 +1,18 @@
+import type { StaffMember } from '@voter/contract';
+import type { Collaborators } from '../../collaborators';
+import { refuse, type Refusal } from '../../infra/refusal';
+import { listStaffMembers } from './staff-store';
+
+type StaffStorage = Pick<Collaborators, 'database' | 'sealer'>;
+
+export function listStaff({ database, sealer }: StaffStorage): Promise<StaffMember[]> {
+  return listStaffMembers(database, sealer);
+}
+
+export async function readStaffMember(
+  { database, sealer }: StaffStorage,
+  id: string,
+): Promise<StaffMember | Refusal> {
+  const [member] = await listStaffMembers(database, sealer, [id]);
+  return member ?? refuse('not_found');
+}

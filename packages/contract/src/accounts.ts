@@ -1,8 +1,12 @@
-import { locales } from '@voter/rules';
+import { documentKinds, locales } from '@voter/rules';
 import { z } from 'zod';
+import { revisionSchema } from './case';
 import type { EndpointTable } from './endpoint';
+import { noticeSchema } from './notice';
 import { idSchema, instantSchema, labelSchema } from './primitives';
+import { auditEntrySchema } from './reports';
 import { requestSchema } from './request';
+import { cardReadingSchema, mediaIdSchema, uploadSchema } from './uploads';
 
 const accountSchema = z.object({
   id: idSchema,
@@ -19,7 +23,32 @@ export type Account = z.infer<typeof accountSchema>;
 const accountExportSchema = z.object({
   exportedAt: instantSchema,
   account: accountSchema,
-  requests: z.array(requestSchema),
+  signIn: z.object({
+    hasPassword: z.boolean(),
+    sessions: z.array(z.object({ expiresAt: instantSchema })),
+  }),
+  requests: z.array(
+    requestSchema.extend({ revisions: z.array(revisionSchema), notices: z.array(noticeSchema) }),
+  ),
+  uploads: z
+    .array(
+      uploadSchema.extend({
+        requestId: idSchema,
+        kind: z.enum(documentKinds),
+        uploadedAt: instantSchema,
+      }),
+    )
+    .describe('Every file, including replaced ones and those of drafts.'),
+  cardReadings: z.array(
+    cardReadingSchema.extend({
+      frontImageId: mediaIdSchema,
+      backImageId: mediaIdSchema,
+      readAt: instantSchema,
+    }),
+  ),
+  activity: z
+    .array(auditEntrySchema.pick({ at: true, action: true, actorType: true, requestId: true }))
+    .describe('The audit trail of the account and its requests, oldest first.'),
 });
 export type AccountExport = z.infer<typeof accountExportSchema>;
 

@@ -41,7 +41,7 @@ const listExportSchema = z.object({
 });
 export type ListExport = z.infer<typeof listExportSchema>;
 
-const auditEntrySchema = z.object({
+export const auditEntrySchema = z.object({
   id: z.string(),
   at: instantSchema,
   action: z.enum(auditActions),

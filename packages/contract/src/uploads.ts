@@ -15,7 +15,7 @@ import { countSchema, dateSchema, idParamsSchema, idSchema } from './primitives'
 /** Opaque to clients. The service answers `media_not_found` for any value that it did not issue. */
 export const mediaIdSchema = z.string().min(1).max(200);
 
-const uploadSchema = z.object({
+export const uploadSchema = z.object({
   mediaId: mediaIdSchema,
   bytes: countSchema,
   format: z.enum(fileFormats),

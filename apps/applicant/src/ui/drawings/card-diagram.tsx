@@ -64,8 +64,7 @@ export function CardDiagram({ field }: { field: ReadableField }): ReactNode {
     <View aria-hidden style={styles.card}>
       <Svg width="100%" height="100%" viewBox="0 0 320 202">
         <Rect
-          x={1}
-          y={1}
+          transform="translate(1 1)"
           width={318}
           height={200}
           rx={10}
@@ -102,8 +101,7 @@ function PrintedLines({ x, y, lines, fontSize, isHighlighted }: PrintedLinesProp
     <>
       {isHighlighted && (
         <Rect
-          x={x - padding}
-          y={y - fontSize - 3}
+          transform={`translate(${x - padding} ${y - fontSize - 3})`}
           width={columnCount * fontSize * CHARACTER_WIDTH_EM + 2 * padding}
           height={lines.length * lineHeight + 7}
           fill={colors.accentSurface}
@@ -114,8 +112,7 @@ function PrintedLines({ x, y, lines, fontSize, isHighlighted }: PrintedLinesProp
       {lines.map((line, index) => (
         <SvgText
           key={line}
-          x={x}
-          y={y + index * lineHeight}
+          transform={`translate(${x} ${y + index * lineHeight})`}
           fill={isHighlighted ? colors.accent : colors.mutedText}
           fontFamily={fontFamilies.monospace}
           fontSize={fontSize}

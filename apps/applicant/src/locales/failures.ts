@@ -48,6 +48,10 @@ export const failures = defineMessages({
       message: 'Cada cuenta puede tener una sola por elección. La encontrará en Mis solicitudes.',
     },
     invalid: { title: 'Hay datos por corregir', message: 'Revise sus datos e intente de nuevo.' },
+    version_conflict: {
+      title: 'Su solicitud cambió mientras tanto',
+      message: 'Ya la actualizamos y conservamos lo que escribió. Revísela y envíe de nuevo.',
+    },
     upload_failed: {
       title: 'Un documento no se pudo subir',
       message: 'Intente subirlo de nuevo, o reemplácelo, antes de enviar.',
@@ -146,6 +150,10 @@ export const failures = defineMessages({
       message: 'Each account can have one for each election. You will find it in My requests.',
     },
     invalid: { title: 'Some details need fixing', message: 'Check your details and try again.' },
+    version_conflict: {
+      title: 'Your request changed in the meantime',
+      message: 'We reloaded it and kept what you typed. Check it and send again.',
+    },
     upload_failed: {
       title: 'A document could not be uploaded',
       message: 'Retry or replace it before you send.',

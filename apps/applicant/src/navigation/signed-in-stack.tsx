@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { usePendingLink } from '../data';
+import { CancelScreen } from '../features/cancel/cancel-screen';
+import { EditRequestScreen } from '../features/edit-request/edit-request-screen';
 import { HomeScreen } from '../features/home/home-screen';
 import { AddressScreen } from '../features/new-request/address-screen';
 import { CardDetailsScreen } from '../features/new-request/card-details-screen';
@@ -11,6 +13,9 @@ import { ModalityScreen } from '../features/new-request/modality-screen';
 import { PersonalDataScreen } from '../features/new-request/personal-data-screen';
 import { ReviewScreen } from '../features/new-request/review/review-screen';
 import { DraftGuard } from '../features/new-request/wizard/draft-guard';
+import { ObservationsScreen } from '../features/observations/observations-screen';
+import { RequestDetailScreen } from '../features/request-detail/request-detail-screen';
+import { SettingsScreen } from '../features/settings/settings-screen';
 import { Stack, type Navigation } from './routes';
 
 const linkRoutes = {
@@ -38,6 +43,11 @@ export function SignedInStack(): ReactNode {
         <Stack.Screen name="Review" component={ReviewScreen} />
       </Stack.Group>
       <Stack.Screen name="Confirmation" component={ConfirmationScreen} />
+      <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+      <Stack.Screen name="Observations" component={ObservationsScreen} />
+      <Stack.Screen name="EditRequest" component={EditRequestScreen} />
+      <Stack.Screen name="CancelRequest" component={CancelScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

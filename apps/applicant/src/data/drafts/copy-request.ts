@@ -34,10 +34,16 @@ export async function startDraftFrom(scope: AccountScope, request: VoterRequest)
   }));
 }
 
-function isReusable({ kind, state }: RequestDocument, { modality }: VoterRequest): boolean {
+function isReusable(
+  { kind, state }: RequestDocument,
+  { modality, observations, rejection }: VoterRequest,
+): boolean {
   // An early vote's justification may be health data, which needs consent for each request.
   const isJustification = kind === 'stay_proof' && !isAbroad(modality);
-  return state !== 'rejected' && !isJustification;
+  const causedRejection = observations.some(
+    ({ target, reasonCode }) => target === kind && reasonCode === rejection?.reasonCode,
+  );
+  return state !== 'rejected' && !isJustification && !causedRejection;
 }
 
 async function copyDocument(

@@ -4,7 +4,6 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { createServer } from 'vite';
 import { isLoopbackHost, type DevOptions } from './options';
-import { waitUntilListening } from './ports';
 import { getDevUrls } from './settings';
 
 interface DevServer {
@@ -48,7 +47,6 @@ export function startAppServer(options: DevOptions, onExit: () => void): DevServ
 
 /** Requests the web bundle, which Metro would otherwise build while the first visitor waits. */
 export async function prebuildWebBundle({ ports }: DevOptions): Promise<void> {
-  await waitUntilListening(ports.app);
   const page = await fetch(`http://127.0.0.1:${ports.app}/`, { headers: { accept: 'text/html' } });
   const bundlePath = /<script src="(\/[^"]+\.bundle[^"]*)"/.exec(await page.text())?.[1];
   if (bundlePath) await fetch(new URL(bundlePath, page.url), { method: 'HEAD' });

@@ -29,10 +29,7 @@ async function startDevelopment(): Promise<void> {
   const mediaDirectory = join(homedir(), '.voter-registration', 'media', directoryName);
   const serviceOptions = { databaseUrl, mediaDirectory, settings: getDevSettings(options) };
 
-  // Expo starts first, to build its first bundle while the demo data is seeded.
   runningServers.push(startAppServer(options, () => void shutDown(1)));
-  // Expo prints a failed build itself.
-  prebuildWebBundle(options).catch(() => undefined);
   await seedDemoData(serviceOptions, () =>
     console.log('Seeding the demo cases (first start only)…'),
   );
@@ -48,6 +45,9 @@ async function startDevelopment(): Promise<void> {
   runningServers.push(await startBackOfficeServer(options));
   await waitUntilListening(ports.app);
   printAddresses(options);
+
+  // Expo prints a failed build itself.
+  await prebuildWebBundle(options).catch(() => undefined);
 }
 
 async function shutDown(exitCode: number): Promise<void> {

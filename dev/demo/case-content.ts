@@ -7,12 +7,9 @@ import {
   renderJustification,
   renderSignature,
 } from '../samples';
-import { renderCardPhoto } from '../samples/card-photos';
+import { renderCardPhoto, renderPlainCard } from '../samples/card-photos';
 import { toRequestFields } from '../samples/person';
 import type { DemoCase, DemoDefect } from './cases';
-
-/** Small photos keep the first start quick. */
-const PHOTO_LONG_SIDE = 900;
 
 interface DemoObservation {
   target: Target;
@@ -82,14 +79,13 @@ export function renderDemoDocument(
   now: Date,
 ): Promise<Buffer> {
   const issuedAt = addMilliseconds(now, (defect === 'old_proof' ? -240 : -40) * DAY_MS);
-  const photo = { seed, person, tier: 'scan', longSide: PHOTO_LONG_SIDE } as const;
   switch (kind) {
     case 'card_front':
       return defect === 'blurred_card'
-        ? renderCardPhoto({ ...photo, tier: 'phone', defect: 'blurred' }, 'front')
-        : renderCardPhoto(photo, 'front');
+        ? renderCardPhoto({ seed, person, defect: 'blurred', longSide: 800 }, 'front')
+        : renderPlainCard(seed, person, 'front');
     case 'card_back':
-      return renderCardPhoto(photo, 'back');
+      return renderPlainCard(seed, person, 'back');
     case 'address_proof': {
       // The format follows the householder, so that a shared proof is the same file.
       const format = Number(householder.card.cic) % 3 === 0 ? 'jpeg' : 'pdf';

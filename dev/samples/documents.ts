@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
-import { loadFont, resolveFontPath, type FontWeight } from './fonts';
+import { loadFont, type FontWeight } from './fonts';
 import { toTitleCase } from './names';
 import type { SamplePerson } from './person';
 import { createRandom } from './random';
@@ -117,7 +117,7 @@ function renderPdf({ boxes, texts }: Page, createdAt: Date): Promise<Buffer> {
   const pdf = new PdfDocument({ size: 'LETTER', margin: 0, info: { CreationDate: createdAt } });
   for (const { x, y, width, height, color } of boxes) pdf.rect(x, y, width, height).fill(color);
   for (const { text, x, y, size, weight, color } of texts) {
-    pdf.font(resolveFontPath('arimo', weight), size).fillColor(color);
+    pdf.font(weight === 700 ? 'Helvetica-Bold' : 'Helvetica', size).fillColor(color);
     pdf.text(text, x, y, { baseline: 'alphabetic', lineBreak: false });
   }
   pdf.end();

@@ -27,13 +27,9 @@ export type FontWeight = 400 | 700;
 const require = createRequire(import.meta.url);
 const fontsByPath = new Map<string, Font>();
 
-export function resolveFontPath(family: FontFamily, weight: FontWeight): string {
-  return require.resolve(`@fontsource/${family}/files/${family}-latin-${weight}-normal.woff`);
-}
-
 export function loadFont(family: FontFamily, weight: FontWeight): Font {
-  const path = resolveFontPath(family, weight);
-  const font = fontsByPath.get(path) ?? readFont(path);
+  const path = `@fontsource/${family}/files/${family}-latin-${weight}-normal.woff`;
+  const font = fontsByPath.get(path) ?? readFont(require.resolve(path));
   fontsByPath.set(path, font);
   return font;
 }
@@ -56,11 +52,18 @@ export function loadMrzFont(): Font {
 function readFont(path: string): Font {
   const file = parseFont(readFileSync(path));
   if ('fonts' in file) throw new TypeError(`Expected one font, not a collection, in ${path}`);
+  const glyphs = new Map<number, Glyph>();
+  const readGlyph = (codePoint: number): Glyph => {
+    const glyph = file.glyphForCodePoint(codePoint);
+    return { path: glyph.path.toSVG(), advance: glyph.advanceWidth };
+  };
+
   return {
     capHeight: file.capHeight,
     getGlyph(codePoint) {
-      const glyph = file.glyphForCodePoint(codePoint);
-      return { path: glyph.path.toSVG(), advance: glyph.advanceWidth };
+      const glyph = glyphs.get(codePoint) ?? readGlyph(codePoint);
+      glyphs.set(codePoint, glyph);
+      return glyph;
     },
   };
 }

@@ -10,7 +10,7 @@ import { drawCardPattern } from './pattern';
 export function drawCardBack(random: Random, person: SamplePerson, design: CardDesign): string {
   const noticeStyle = { ...design.title, capHeight: 14 };
   return [
-    drawCardPattern(random, design.hue),
+    drawCardPattern(random, design),
     hasInlineLabels(person.model) ? drawLinearCodes(random, person) : drawSquareCodes(random),
     drawText('MUESTRA SIN VALOR OFICIAL', { x: 440, y: 296 }, noticeStyle),
     drawText('PERSONA Y DATOS INVENTADOS', { x: 440, y: 320 }, design.label),

@@ -16,6 +16,8 @@ export interface CardVariation {
   /** The MRZ has a filler for the sex. */
   isMrzSexHidden: boolean;
   isAddressHidden: boolean;
+  /** A pattern of fine lines runs behind the text. */
+  hasLineWork: boolean;
 }
 
 export interface CardDesign extends CardVariation {
@@ -46,6 +48,7 @@ export function generateVariation(random: Random, model: CardModel): CardVariati
     isSexHidden,
     isMrzSexHidden: isSexHidden && random.boolean(0.4),
     isAddressHidden: random.boolean(0.15),
+    hasLineWork: true,
   };
 }
 

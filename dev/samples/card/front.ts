@@ -49,7 +49,7 @@ export function drawCardFront(random: Random, person: SamplePerson, design: Card
   const titleLeft = random.float(170, design.textLeft);
 
   return [
-    drawCardPattern(random, design.hue),
+    drawCardPattern(random, design),
     drawText('MUESTRA SIN VALOR OFICIAL', { x: titleLeft, y: 58 }, design.title),
     drawText(subtitle, { x: titleLeft, y: 94 }, { ...design.label, capHeight: 15 }),
     drawPortrait({ x: 32, y: isInline ? 165 : 135, width: 212, height: 270 }, design.hue),

@@ -9,7 +9,7 @@ export function drawLoyaltyCard(random: Random, person: SamplePerson, design: Ca
   const style = { ...design.value, capHeight: 24, maxWidth: 730 };
   const memberNumber = [4, 4, 4].map(random.digits).join(' ');
   return [
-    drawCardPattern(random, design.hue),
+    drawCardPattern(random, design),
     drawText('Panadería La Muestra', { x: 60, y: 130 }, { ...design.title, capHeight: 44 }),
     drawText('Tarjeta de cliente frecuente', { x: 60, y: 195 }, style),
     drawText(memberNumber, { x: 60, y: 390 }, { ...style, capHeight: 34 }),

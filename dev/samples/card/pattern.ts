@@ -1,16 +1,16 @@
 import type { Random } from '../random';
 import { drawRectangle, drawRepeated, drawStroke, formatHsl } from '../svg';
-import { CARD_SIZE } from './design';
+import { CARD_SIZE, type CardDesign } from './design';
 
 /** Draws a tinted ground with line work, which a reader must not take for accents or strokes. */
-export function drawCardPattern(random: Random, hue: number): string {
+export function drawCardPattern(random: Random, { hue, hasLineWork }: CardDesign): string {
   const groundColor = formatHsl(hue, random.float(10, 40), random.float(86, 95));
   const tints = drawRepeated(3, () => {
     const color = formatHsl(hue + random.float(-60, 60), 45, 65, random.float(0.05, 0.18));
     return `<circle cx="${random.float(0, CARD_SIZE.width)}" r="${random.float(60, 260)}"
       cy="${random.float(0, CARD_SIZE.height)}" fill="${color}"/>`;
   });
-  const lineWork = drawRepeated(random.integer(1, 2), () => {
+  const lineWork = drawRepeated(hasLineWork ? random.integer(1, 2) : 0, () => {
     const tracePattern = random.pick([traceWaves, traceRings, traceLattice, traceDashes]);
     const color = formatHsl(hue + random.float(-40, 40), 35, 45, random.float(0.12, 0.32));
     return drawStroke(tracePattern(random), color, random.float(0.7, 1.5));

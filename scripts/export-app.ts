@@ -8,6 +8,9 @@ import { precompressDirectory } from './precompress';
 
 const BASE_URL = '/app';
 
+/** Saves an eighth of the first download. It bypasses Metro's cache, so only releases use it. */
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+
 const projectDirectories = {
   production: fileURLToPath(new URL('../apps/applicant', import.meta.url)),
   development: fileURLToPath(new URL('../dev/applicant', import.meta.url)),
@@ -15,7 +18,11 @@ const projectDirectories = {
 type Entry = keyof typeof projectDirectories;
 
 /** Runs the Expo CLI with the settings of a release build, and gives its standard output. */
-export async function runExpo(entry: Entry, cliArguments: string[]): Promise<string> {
+export async function runExpo(
+  entry: Entry,
+  cliArguments: string[],
+  environment: Record<string, string> = {},
+): Promise<string> {
   const cwd = projectDirectories[entry];
   const cliPath = createRequire(join(cwd, 'package.json')).resolve('expo/bin/cli');
   const { stdout } = await promisify(execFile)(process.execPath, [cliPath, ...cliArguments], {
@@ -29,8 +36,7 @@ export async function runExpo(entry: Entry, cliArguments: string[]): Promise<str
       EXPO_NO_DOTENV: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
+      ...environment,
     },
   });
   return stdout;
@@ -42,7 +48,11 @@ export async function exportWebApp(options: {
   outputDirectory: string;
 }): Promise<void> {
   const outputDirectory = resolve(options.outputDirectory);
-  await runExpo(options.entry, ['export', '--platform', 'web', '--output-dir', outputDirectory]);
+  await runExpo(
+    options.entry,
+    ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    options.entry === 'production' ? TREE_SHAKING : {},
+  );
 
   // A new release takes over once every tab has closed, so an open tab never loses its chunks.
   const { warnings } = await generateSW({

@@ -17,7 +17,7 @@ export async function waitForBlockedStatement({ databaseUrl }: DatabaseOwner) {
 }
 
 /** Ends every connection to the service's own database. */
-export async function cutConnections({ databaseUrl }: DatabaseOwner) {
+async function cutConnections({ databaseUrl }: DatabaseOwner) {
   await queryServer(
     databaseUrl,
     'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',

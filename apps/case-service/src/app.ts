@@ -9,6 +9,7 @@ import { addDataRightsRoutes } from './features/data-rights/data-rights-routes';
 import { createElectionCache } from './features/elections/election-cache';
 import { addElectionRoutes } from './features/elections/election-routes';
 import { addLocationRoutes } from './features/locations/location-routes';
+import { createReceiptRenderer } from './features/receipts/receipt-renderer';
 import { addReceiptRoutes } from './features/receipts/receipt-routes';
 import { addDashboardRoutes } from './features/dashboard/dashboard-routes';
 import { addListRoutes } from './features/lists/list-routes';
@@ -50,6 +51,7 @@ export async function buildService(adapters: Adapters): Promise<Service> {
     elections: createElectionCache(storage.cacheDatabase),
     fileProcessor: createFileProcessor(logger),
     geocoder: createGeocoder(logger),
+    receiptRenderer: createReceiptRenderer(logger),
   };
 
   const http = await createHttpServer(settings, logger);
@@ -85,6 +87,7 @@ export async function buildService(adapters: Adapters): Promise<Service> {
       cardReader.close(),
       collaborators.fileProcessor.close(),
       collaborators.geocoder.close(),
+      collaborators.receiptRenderer.close(),
       storage.close(),
     ]);
   }

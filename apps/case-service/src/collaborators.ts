@@ -1,4 +1,5 @@
 import type { ElectionCache } from './features/elections/election-cache';
+import type { ReceiptRenderer } from './features/receipts/receipt-renderer';
 import type { CardReaderPool } from './infra/card-reading/card-reader-pool';
 import type { Clock } from './infra/clock';
 import type { Database } from './infra/database/database';
@@ -29,4 +30,5 @@ export interface Collaborators extends Adapters {
   elections: ElectionCache;
   fileProcessor: FileProcessor;
   geocoder: Geocoder;
+  receiptRenderer: ReceiptRenderer;
 }

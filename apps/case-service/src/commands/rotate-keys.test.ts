@@ -8,7 +8,8 @@ const service = useTestService();
 const newKey = { id: 'new', bytes: randomBytes(32) };
 let applicant, request, startedBefore, startedAfter;
 
-const startWithKeys = (secretKeys) => service.startInstance({ settings: { secretKeys } });
+const startWithKeys = (secretKeys) =>
+  service.startInstance({ settings: { secretKeys, publicUrl: service.url } });
 const getSealingGeneration = ({ collaborators }) =>
   collaborators.sealer.sealJson('row:1', '').readUInt32BE(1);
 
@@ -28,7 +29,8 @@ test('the new key alone opens earlier tokens, requests and files', async () => {
   const call = createCaller(startedAfter.url, applicant.token);
   const { body } = await call('GET /requests/:id', { params: { id: request.id } });
   expect(body.card).toEqual(request.card);
-  expect((await fetch(body.documents[0].url)).status).toBe(200);
+  const fileUrl = body.documents[0].url.replace(service.url, startedAfter.url);
+  expect((await fetch(fileUrl)).status).toBe(200);
 });
 
 test('new data is sealed with a new key', () => {

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { createDatabase, createPool, type Database } from './database/database';
 import { applyMigrations, assertMigrated } from './database/migrate';
-import { migrateJobQueue } from './jobs/job-runner';
+import { migrateJobQueue } from './jobs/queue-worker';
 import type { Logger } from './logger';
 import { createMissingKeys, loadWorkingKeys } from './sealing/keyring';
 import { createSealer, type Sealer } from './sealing/sealer';

@@ -11,7 +11,7 @@ export type ChainVerdict =
 /** Recomputes the whole chain and gives the first fault. `loggedHead` may be any earlier head. */
 export async function verifyAuditChain(
   { database, sealer }: Pick<Collaborators, 'database' | 'sealer'>,
-  loggedHead: ChainLink = CHAIN_START,
+  loggedHead = CHAIN_START,
 ): Promise<ChainVerdict> {
   let head = CHAIN_START;
   let rows = await listChainedRows(database, head.position);

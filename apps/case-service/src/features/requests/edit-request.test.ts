@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createClaimedCase } from '../../../../../test/support/cases';
 import { useTestService } from '../../../../../test/support/service';
+import { MAX_REVISIONS } from './edit-request';
 
 const service = useTestService();
 
@@ -121,4 +122,16 @@ test('a key used with another body is not a repeat', async () => {
   expect((await sendEdit({ 'address.postalCode': '90014' }, 'same-key')).body.code).toBe(
     'version_conflict',
   );
+});
+
+test('a request takes a limited number of edits', async () => {
+  const { applicant, request } = await createUnlockedCase(['address.unit']);
+  const sendEdit = (index) =>
+    applicant.call('PATCH /requests/:id', {
+      params: { id: request.id },
+      body: { version: request.version + index, changes: { 'address.unit': `Unit ${index}` } },
+    });
+  for (let index = 0; index < MAX_REVISIONS; index++) await sendEdit(index);
+
+  expect((await sendEdit(MAX_REVISIONS)).body.errors).toMatchObject([{ code: 'too_many_edits' }]);
 });

@@ -6,6 +6,9 @@ import { changeRequest } from './change-request';
 import { readRequest, type RequestCollaborators } from './read-requests';
 import { reviseContent } from './revise-content';
 
+/** Every revision is kept in the request, so their number bounds its size. */
+export const MAX_REVISIONS = 100;
+
 export async function editRequest(
   collaborators: RequestCollaborators,
   call: Call<ApplicantPrincipal>,
@@ -13,8 +16,13 @@ export async function editRequest(
   { version, changes }: BodyOf<'PATCH /requests/:id'>,
 ): Promise<VoterRequest | Refusal> {
   const result = await changeRequest(collaborators, call, requestId, async (context) => {
-    if (!findTransition(context.request.status, 'edit')) return refuse('wrong_status');
-    if (version !== context.request.version) return refuse('version_conflict');
+    const { request } = context;
+    if (!findTransition(request.status, 'edit')) return refuse('wrong_status');
+    if (version !== request.version) return refuse('version_conflict');
+    if (request.revisions.length >= MAX_REVISIONS) {
+      const errors = [{ path: 'changes', code: 'too_many_edits', count: MAX_REVISIONS }];
+      return refuse('field_locked', { errors });
+    }
 
     const revised = await reviseContent(context, changes);
     if (isRefusal(revised)) return revised;

@@ -16,6 +16,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     application_name: 'case-service',
   });
   // Without these listeners, a cut connection is an unhandled event that ends the process.

@@ -7,9 +7,9 @@ export function registerHealthRoutes(
   http: FastifyInstance,
   readinessChecks: (() => Promise<void>)[],
 ): void {
-  http.get('/health/live', () => ({ status: 'ok' }));
+  http.get('/health/live', { exposeHeadRoute: true }, () => ({ status: 'ok' }));
 
-  http.get('/health/ready', async (request, reply) => {
+  http.get('/health/ready', { exposeHeadRoute: true }, async (request, reply) => {
     try {
       await Promise.all(readinessChecks.map((runCheck) => runCheck()));
       return { status: 'ok' };

@@ -15,6 +15,7 @@ export function toProblem({ code, errors }: Refusal): Problem {
 
 export function sendProblem(reply: FastifyReply, refusal: Refusal): FastifyReply {
   const problem = toProblem(refusal);
+  if (refusal.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
   if (refusal.code === 'busy' || refusal.code === 'rate_limited') {
     reply.header('retry-after', refusal.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS);
   }
@@ -26,6 +27,8 @@ export function sendError(reply: FastifyReply, error: unknown): FastifyReply {
   const refusal = classifyError(error);
   // A client's error is not logged, because its message can quote the body or URL.
   if (problemStatuses[refusal.code] >= 500) reply.log.error({ err: error }, 'Request failed');
+  // Fastify would close the connection, and a client that is still sending would miss the answer.
+  reply.removeHeader('connection');
   return sendProblem(reply, refusal);
 }
 

@@ -21,6 +21,7 @@ describe('a problem document', () => {
     ['a body that is not an object', 'invalid', () => sendBody('[]')],
     ['deep nesting', 'invalid', () => sendBody(`{"a":${'['.repeat(50_000)}${']'.repeat(50_000)}}`)],
     ['an oversize body', 'body_too_large', () => sendBody(' '.repeat(MAX_JSON_BYTES + 1))],
+    ['a body that is still being sent', 'body_too_large', () => sendBody(' '.repeat(20_000_000))],
     ['another content type', 'unsupported_media_type', () => sendBody('{}', 'text/plain')],
     ['an unknown route', 'not_found', () => fetchPath('/unknown')],
     ['an unknown method', 'not_found', () => fetchPath('/account', { method: 'PUT' })],

@@ -1,7 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@voter/rules';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { cutConnections } from '../../../../../test/support/database-faults';
 import { useTestService } from '../../../../../test/support/service';
 import { createPool } from '../database/database';
 import { runTransaction } from '../database/transaction';
@@ -81,14 +80,23 @@ test('the job of a killed process is taken over', async () => {
   await waitFor(() => expect(job.run).toHaveBeenCalledOnce());
 });
 
-test('jobs still run after the connections are cut in the middle of one', async () => {
-  const run = vi.fn().mockImplementationOnce(() => cutConnections(service));
-  const { runner, job } = createRunner({ run });
+test('jobs still run after a connection is cut while one is being completed', async () => {
+  const { runner, job } = createRunner();
+  // Ends the session that completes this job, which no timing from outside could guarantee.
+  await sql`
+    create function end_session() returns trigger language plpgsql as $$
+    begin
+      perform pg_terminate_backend(pg_backend_pid());
+      return old;
+    end $$;
+    create trigger cut_completion before delete on graphile_worker._private_jobs
+      for each row when (old.payload->>'id' = 'before') execute function end_session();
+  `.execute(service.database);
   runner.start();
   await enqueueJob(service.database, job, { id: 'before' });
-  await waitFor(() => expect(run).toHaveResolved());
+  await waitFor(() => expect(service.logLines.join()).toContain('Failed to complete jobs'));
 
-  await waitFor(() => enqueueJob(service.database, job, { id: 'after' }));
+  await enqueueJob(service.database, job, { id: 'after' });
 
-  await waitFor(() => expect(run).toHaveBeenCalledWith(expect.anything(), { id: 'after' }));
+  await waitFor(() => expect(job.run).toHaveBeenCalledWith(expect.anything(), { id: 'after' }));
 });

@@ -1,6 +1,5 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
-import * as graphile from 'graphile-worker';
 import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 import type { Clock } from '../clock';
@@ -8,6 +7,7 @@ import type { Database } from '../database/database';
 import type { Logger } from '../logger';
 import type { Job, Sweep } from './job';
 import { countDueJobs, releaseDueJobs, retryFailedJobs, unlockAbandonedJobs } from './job-store';
+import { createQueueWorker } from './queue-worker';
 
 const OUTBOX_INTERVAL_MS = 500;
 const UNLOCK_INTERVAL_MS = 15_000;
@@ -28,10 +28,6 @@ interface JobRunnerOptions<Collaborators> {
   sweeps: Sweep<Collaborators>[];
 }
 
-export function migrateJobQueue(pool: Pool, logger: Logger): Promise<void> {
-  return graphile.runMigrations({ pgPool: pool, logger: adaptLogger(logger) });
-}
-
 export function createJobRunner<
   Collaborators extends { clock: Clock; database: Database; logger: Logger },
 >(
@@ -44,18 +40,14 @@ export function createJobRunner<
   setMaxListeners(0, signal);
   const loops: Promise<void>[] = [];
 
-  const workerOptions: graphile.RunnerOptions = {
-    pgPool: pool,
-    // Jobs share the pool with requests, and may take only a part of it.
-    concurrency: Math.ceil(pool.options.max / 4),
-    logger: adaptLogger(logger),
-    noHandleSignals: true,
-    parsedCronItems: [],
-    taskList: Object.fromEntries(
+  const worker = createQueueWorker(
+    pool,
+    logger,
+    Object.fromEntries(
       // `enqueueJob` checked the payload's type against the same job.
       jobs.map((job) => [job.name, (payload: unknown) => job.run(collaborators, payload as never)]),
     ),
-  };
+  );
 
   // Passes of one sweep never overlap, so `runDueJobs` also waits for a background pass.
   const serialSweeps = sweeps.map((sweep) => {
@@ -76,15 +68,6 @@ export function createJobRunner<
     }
   }
 
-  /** Ends at shutdown, or when the worker stops itself after losing its connection. */
-  async function runWorker(): Promise<void> {
-    const worker = await graphile.run(workerOptions);
-    const stopWorker = (): void => void worker.stop().catch(() => undefined);
-    if (signal.aborted) stopWorker();
-    signal.addEventListener('abort', stopWorker);
-    await worker.promise.finally(() => signal.removeEventListener('abort', stopWorker));
-  }
-
   async function hasDueJobs(): Promise<boolean> {
     return (await countDueJobs(database, clock.now())) > 0;
   }
@@ -92,7 +75,7 @@ export function createJobRunner<
   return {
     start() {
       loops.push(
-        repeatTask('run-jobs', WORKER_RESTART_DELAY_MS, runWorker),
+        repeatTask('run-jobs', WORKER_RESTART_DELAY_MS, () => worker.runContinuously(signal)),
         repeatTask('release-jobs', OUTBOX_INTERVAL_MS, () => releaseDueJobs(database, clock.now())),
         repeatTask('unlock-jobs', UNLOCK_INTERVAL_MS, () => unlockAbandonedJobs(database)),
         ...serialSweeps.map(({ name, intervalMs, run }) => repeatTask(name, intervalMs, run)),
@@ -104,7 +87,7 @@ export function createJobRunner<
       do {
         while (await hasDueJobs()) {
           await releaseDueJobs(database, clock.now());
-          await graphile.runOnce(workerOptions);
+          await worker.drainQueue();
         }
         for (const sweep of serialSweeps) await sweep.run();
       } while (await hasDueJobs());
@@ -114,11 +97,4 @@ export function createJobRunner<
       await Promise.all(loops);
     },
   };
-}
-
-function adaptLogger(logger: Logger): graphile.Logger {
-  return new graphile.Logger(() => (level: string, message) => {
-    // The message quotes the job's error, so it goes through the error serializer's redaction.
-    if (level === 'error') logger.error({ err: new Error(message) }, 'Job queue error');
-  });
 }

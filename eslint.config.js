@@ -60,7 +60,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.cjs', '{apps,dev}/applicant/*.config.js'],
+    files: ['**/*.cjs'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { module: 'writable', require: 'readonly', __dirname: 'readonly' },

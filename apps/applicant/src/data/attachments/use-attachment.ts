@@ -1,8 +1,7 @@
 import type { DocumentKind } from '@voter/rules';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import type { FileSource } from '../../device/device';
-import { renderSignature, type SignatureDrawing } from '../../device/render-signature';
+import type { DocumentFile, FileSource } from '../../device/device';
 import { useAccountScope } from '../scope-context';
 import { findAttachment, listAttachments } from '../work/unsent-work';
 import { useWork } from '../work/use-work';
@@ -26,7 +25,8 @@ export interface AttachmentControls {
   /** Why the last chosen file was not attached. */
   refusal: AttachmentRefusal | null;
   attachFrom: (source: FileSource) => void;
-  attachSignature: (drawing: SignatureDrawing) => void;
+  /** For a file that the app made itself, such as a drawn signature. */
+  attachFile: (file: DocumentFile) => void;
   attachCopyOf: (kind: DocumentKind) => void;
   retry: () => void;
   remove: () => void;
@@ -68,8 +68,7 @@ export function useAttachment(slot: Slot): AttachmentControls {
     isPreparing,
     refusal,
     attachFrom: (source) => void attachFrom(source),
-    attachSignature: (drawing) =>
-      void trackPreparation(attachFile(scope, slot, renderSignature(drawing))),
+    attachFile: (file) => void trackPreparation(attachFile(scope, slot, file)),
     attachCopyOf: (kind) => void trackPreparation(attachCopyOf(kind)),
     retry: () => dispatchAttachmentEvent(scope, { type: 'retried', slot }),
     remove() {

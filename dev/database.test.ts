@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -9,6 +7,7 @@ import {
   createThrowawayDatabase,
   getDatabaseUrl,
 } from './database';
+import { reservePort } from './ports';
 
 const databaseUrl = getDatabaseUrl();
 
@@ -18,14 +17,6 @@ async function runQuery(url, statement) {
   const client = new pg.Client(url);
   await client.connect();
   return client.query(statement).finally(() => client.end());
-}
-
-async function getClosedPort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }
 
 test("a URL without a user gets the operating system's user", () => {
@@ -45,7 +36,8 @@ test.each(['localhost:5432/example', 'postgres://localhost:5432', 'postgres://a:
 );
 
 test('a server that is down is reported with its address and the setting', async () => {
-  const port = await getClosedPort();
+  const { port, release } = await reservePort();
+  await release();
 
   await expect(checkDatabaseServer(`postgres://voter@127.0.0.1:${port}/example`)).rejects.toThrow(
     new RegExp(`No PostgreSQL server answers at 127.0.0.1:${port}.*Set DATABASE_URL`, 's'),

@@ -6,7 +6,7 @@ import { createServer } from 'vite';
 import { isLoopbackHost, type DevOptions } from './options';
 import { getDevUrls } from './settings';
 
-interface DevServer {
+export interface DevServer {
   stop: () => Promise<void>;
 }
 

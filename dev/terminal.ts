@@ -1,3 +1,4 @@
+import { styleText } from 'node:util';
 import { renderUnicodeCompact } from 'uqr';
 import type { DevOptions } from './options';
 import { getDevUrls } from './settings';
@@ -13,7 +14,7 @@ export function printAddresses(options: DevOptions): void {
   Service       ${urls.service}
 `);
   if (options.isLan) {
-    console.log(renderUnicodeCompact(urls.expoGo, { border: 2 }));
+    printQrCode(urls.expoGo);
     console.log(
       `\n  On a phone on this network, scan the code or open ${urls.expoGo} in Expo Go.\n`,
     );
@@ -24,4 +25,15 @@ export function printAddresses(options: DevOptions): void {
 export function printSignInCode(mail: CaughtMail): void {
   const code = findSignInCode(mail);
   if (code) console.log(`Sign-in code for ${mail.to}: ${code}`);
+}
+
+export function printSeedingNotice(): void {
+  console.log('Seeding the demo cases. Only the first start on a database waits for this.');
+}
+
+function printQrCode(text: string): void {
+  // The colours are fixed, since a light terminal theme would invert the code.
+  for (const line of renderUnicodeCompact(text, { border: 2 }).split('\n')) {
+    console.log(`  ${styleText(['whiteBright', 'bgBlack'], line)}`);
+  }
 }

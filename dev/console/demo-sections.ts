@@ -38,7 +38,7 @@ export function renderApplicants(): Html {
   });
   return html`<section>
     <h2>Demo applicants</h2>
-    <p class="hint">Sign in to the app as one of these to see a request seeded in that status.</p>
+    <p class="hint">Sign in to the app as one of these to see their request.</p>
     <ul class="rows">
       ${rows}
     </ul>

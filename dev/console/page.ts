@@ -20,8 +20,10 @@ export function renderConsolePage({ url, collaborators, mail, push, clock }: Sta
         <header>
           <p>
             <svg width="28" viewBox="0 0 24 24" fill="none" stroke-width="2" aria-hidden="true">
-              <rect x="2" y="2" width="20" height="20" stroke="currentColor" />
-              <path d="M7 7l10 10M17 7L7 17" stroke="var(--accent)" />
+              <path
+                d="M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14M9.5 8.5l2 2l3-4"
+                stroke="var(--accent)"
+              />
             </svg>
             ${wording.en.productName}
           </p>

@@ -83,7 +83,7 @@ const SCENARIOS: Scenario[] = [
   {
     actions: [],
     ageInDays: [0, 5],
-    cleanCount: 12,
+    cleanCount: 14,
     defects: [
       'duplicate_voter',
       'mistyped_cic',

@@ -52,7 +52,7 @@ export function generatePerson(seed: number, options: PersonOptions = {}): Sampl
   const sex = random.boolean(0.04) && model !== 'E' && model !== 'F' ? 'X' : birthSex;
   const nextYear = new Date().getUTCFullYear() + 1;
   const validityYear = Math.max(random.integer(...VALIDITY_YEARS[model]), nextYear);
-  const mailbox = foldText(`${name.givenNames}.${name.firstSurname}`).replaceAll(' ', '');
+  const mailbox = foldText(name.givenNames.charAt(0) + name.firstSurname).replaceAll(' ', '');
 
   return {
     name,

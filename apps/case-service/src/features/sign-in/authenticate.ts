@@ -9,7 +9,7 @@ export function createAuthenticator(
 ): AccessControl['authenticate'] {
   const verifyToken = createTokenVerifier(collaborators);
   return async (bearerToken) => {
-    const holder = await verifyToken(bearerToken);
+    const holder = verifyToken(bearerToken);
     if (!holder) return null;
     if ('account_id' in holder) return { kind: 'applicant', accountId: holder.account_id };
     return resumeStaffSession(collaborators, holder.staff_session_id);

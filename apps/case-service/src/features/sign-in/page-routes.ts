@@ -1,4 +1,3 @@
-import formBody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Provider } from 'oidc-provider';
 import type { Collaborators } from '../../collaborators';
@@ -15,7 +14,7 @@ import { setPassword } from './set-password';
 import { signInWithPassword } from './sign-in-with-password';
 import { verifyCode } from './verify-code';
 
-const MAX_FORM_BYTES = 8192;
+const ATTEMPT_PATH = '/sign-in/:clientId/:locale/:attemptId';
 
 type AddPage = (
   method: 'GET' | 'POST',
@@ -24,18 +23,16 @@ type AddPage = (
 ) => void;
 
 /** Serves the pages of one sign-in attempt. A page that is reached too early leads to the first. */
-export async function registerPageRoutes(
+export function registerPageRoutes(
   scope: FastifyInstance,
   collaborators: Collaborators,
   provider: Provider,
-): Promise<void> {
-  await scope.register(formBody, { bodyLimit: MAX_FORM_BYTES });
-  scope.setErrorHandler((error, _request, reply) => sendFailurePage(collaborators, reply, error));
-
-  const addPage: AddPage = (method, url, handler) =>
+): void {
+  const addPage: AddPage = (method, path, handler) =>
     scope.route({
       method,
-      url,
+      url: ATTEMPT_PATH + path,
+      errorHandler: (error, _request, reply) => void sendFailurePage(collaborators, reply, error),
       handler: async (request, reply) =>
         handler(await loadPageContext(collaborators, provider, request, reply)),
     });
@@ -83,14 +80,24 @@ function addCodePages(addPage: AddPage, collaborators: Collaborators): void {
       : redirectTo('/resend');
   });
 
-  addPage('POST', '/code', async ({ attempt, call, form, redirectTo, showPage }) => {
-    const { authUserId, challenge } = attempt;
-    if (!challenge) return redirectTo('');
-    // A double tap, or a reload after a lost reply, finds the challenge already met.
-    const refusal = authUserId ? null : await verifyCode(collaborators, call, challenge, form.code);
-    if (refusal) return showPage(renderCodePage, { email: challenge.email, refusal });
-    return redirectTo(challenge.purpose === 'set-password' ? '/new-password' : '/finish');
-  });
+  addPage(
+    'POST',
+    '/code',
+    async ({ attempt, call, completeSignIn, form, redirectTo, showPage }) => {
+      const { authUserId, challenge } = attempt;
+      if (!challenge) return redirectTo('');
+      // A reload after a lost reply finds the challenge already met.
+      const result = authUserId
+        ? { authUserId }
+        : await verifyCode(collaborators, call, challenge, form.code);
+      if (typeof result === 'string') {
+        return showPage(renderCodePage, { email: challenge.email, refusal: result });
+      }
+      return challenge.purpose === 'set-password'
+        ? redirectTo('/new-password')
+        : completeSignIn(result.authUserId);
+    },
+  );
 }
 
 function addPasswordPages(addPage: AddPage, collaborators: Collaborators): void {

@@ -75,6 +75,25 @@ describe('authorization', () => {
     });
   });
 
+  test('cookies are Secure behind a proxy that ends TLS', async () => {
+    const publicUrl = 'https://registro.example.org';
+    const instance = await service.startInstance({ settings: { publicUrl } });
+    const query = new URLSearchParams({
+      client_id: 'voter-web',
+      response_type: 'code',
+      scope: 'openid',
+      redirect_uri: `${publicUrl}/app/sign-in`,
+      code_challenge: randomPKCECodeVerifier(),
+      code_challenge_method: 'S256',
+    });
+
+    const { headers } = await fetch(`${instance.http.listeningOrigin}/auth/authorize?${query}`, {
+      redirect: 'manual',
+    });
+
+    expect(headers.getSetCookie()[0]).toMatch(/; samesite=lax; secure; httponly$/);
+  });
+
   test('discovery follows PUBLIC_URL, whatever host the caller names', async () => {
     const response = await fetch(`${service.url}/auth/.well-known/openid-configuration`, {
       headers: { 'x-forwarded-host': 'example.org', 'x-forwarded-proto': 'https' },
@@ -135,6 +154,14 @@ describe('a refresh token', () => {
 
     expect(next.refresh_token).not.toBe(tokens.refresh_token);
     expect((await readAccount(service, next.access_token)).status).toBe(200);
+  });
+
+  test('is all that the token endpoint needs', async () => {
+    const { tokens } = await signInWithCode(service, createEmail(), { clientId: 'voter-phone' });
+
+    const response = await postTokenJson({ refresh_token: tokens.refresh_token });
+
+    expect(await response.json()).toHaveProperty('access_token');
   });
 
   test('can be sent again after a lost reply', async () => {

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import formBody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
 import type { Collaborators } from '../../collaborators';
 import { ISSUER_PATH } from '../../infra/credentials/access-token';
@@ -8,15 +9,12 @@ import { createSecurityHeadersHook } from '../../infra/http/security-headers';
 import { refuse } from '../../infra/refusal';
 import type { ServiceSettings } from '../../infra/settings';
 import { registerPageRoutes } from './page-routes';
-import {
-  HEADING_FONT_PATH,
-  passwordToggleScript,
-  readHeadingFont,
-  styleSheet,
-} from './pages/assets';
+import { HEADING_FONT_PATH, pageScript, readHeadingFont, styleSheet } from './pages/assets';
 import { listRedirectSources } from './provider/clients';
 import { createProvider } from './provider/provider';
 import { registerProviderRoutes } from './provider/provider-routes';
+
+const MAX_FORM_BYTES = 8192;
 
 /** Serves everything under the issuer's path. All of it is public. */
 export async function registerSignInRoutes(
@@ -31,10 +29,8 @@ export async function registerSignInRoutes(
     issuer.get(HEADING_FONT_PATH, (_request, reply) =>
       reply.type('font/woff2').header('cache-control', 'public, max-age=2592000').send(headingFont),
     );
-    // The pages have a scope of their own, because they and the provider read forms differently.
-    await issuer.register((scope) => registerPageRoutes(scope, collaborators, provider), {
-      prefix: '/sign-in/:clientId/:locale/:attemptId',
-    });
+    await issuer.register(formBody, { bodyLimit: MAX_FORM_BYTES });
+    registerPageRoutes(issuer, collaborators, provider);
     registerProviderRoutes(issuer, provider);
   }
 
@@ -46,7 +42,7 @@ function addIssuerHooks(issuer: FastifyInstance, settings: ServiceSettings): voi
     'onRequest',
     createSecurityHeadersHook({
       styleSrc: [hashSource(styleSheet)],
-      scriptSrc: [hashSource(passwordToggleScript)],
+      scriptSrc: [hashSource(pageScript)],
       fontSrc: ["'self'"],
       imgSrc: ['data:'],
       formAction: ["'self'", ...listRedirectSources(settings)],

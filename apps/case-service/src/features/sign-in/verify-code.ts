@@ -15,7 +15,7 @@ export async function verifyCode(
   { attemptId, ip, locale }: SignInCall,
   challenge: Challenge,
   typedCode: string,
-): Promise<SignInRefusal | null> {
+): Promise<{ authUserId: string } | SignInRefusal> {
   const { database, sealer } = collaborators;
   const { email } = challenge;
   const code = tidyCode(typedCode);
@@ -37,7 +37,7 @@ export async function verifyCode(
   await refundAttempt(collaborators, { kind: 'code-mail', email, ip });
   const authUserId = await findOrCreateUser(collaborators, email, locale);
   await markChallengeMet(database, sealer, attemptId, authUserId);
-  return null;
+  return { authUserId };
 }
 
 function findOrCreateUser(

@@ -6,6 +6,8 @@ import { darkPalette, lightPalette, type Palette } from '../../../infra/html/pal
 /** Relative to the issuer. */
 export const HEADING_FONT_PATH = '/assets/source-serif-4-bold.woff2';
 
+const RESUBMIT_DELAY_MS = 10_000;
+
 export function readHeadingFont(): Promise<Buffer> {
   return readFile(
     createRequire(import.meta.url).resolve(
@@ -38,7 +40,7 @@ h2 { margin: 12px 0 8px; font-size: 1.375rem; line-height: 1.75rem; }
 p { margin: 0 0 16px; }
 a { display: flex; align-items: center; width: fit-content; min-height: 48px;
   color: var(--accent); font-weight: 700; text-underline-offset: 3px; }
-a:active, button:active { opacity: 0.75; }
+a:active, button:active, .busy button { opacity: 0.75; }
 svg { flex: none; width: 24px; height: 24px; fill: none; stroke: currentColor; stroke-width: 2;
   stroke-linecap: round; stroke-linejoin: round; }
 
@@ -72,11 +74,21 @@ button, .button { justify-content: center; width: 100%; min-height: 56px; paddin
 .alternatives button { margin-bottom: 8px; background: none; color: var(--accent); }
 `;
 
-/** The only script: it offers to show a password. Every page works without it. */
-export const passwordToggleScript = `
-const toggle = document.querySelector('.toggle');
-toggle.hidden = false;
-toggle.addEventListener('change', (event) => {
-  document.querySelector('#password').type = event.target.checked ? 'text' : 'password';
+/**
+ * Every page works without it. It offers to show a password, and ignores a second tap while a form
+ * is on its way, which on a slow link would replace the code or interrupt the return to the app.
+ */
+export const pageScript = `
+for (const toggle of document.querySelectorAll('.toggle')) {
+  toggle.hidden = false;
+  toggle.addEventListener('change', (event) => {
+    document.querySelector('#password').type = event.target.checked ? 'text' : 'password';
+  });
+}
+document.addEventListener('submit', (event) => {
+  const { classList } = event.target;
+  if (classList.contains('busy')) return event.preventDefault();
+  classList.add('busy');
+  setTimeout(() => classList.remove('busy'), ${RESUBMIT_DELAY_MS});
 });
 `;

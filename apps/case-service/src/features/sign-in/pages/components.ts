@@ -1,7 +1,7 @@
 import { wording, type Locale } from '@voter/rules';
 import { html, type Html } from '../../../infra/html/html';
 import { signInRefusals, type SignInField, type SignInRefusal } from '../sign-in-refusal';
-import { passwordToggleScript, styleSheet } from './assets';
+import { pageScript, styleSheet } from './assets';
 import { pageTexts } from './texts';
 
 export interface PageState {
@@ -18,7 +18,7 @@ const iconPaths = {
 
 // Built outside a template, because the content security policy lists their exact hashes.
 const styleElement: Html = { markup: `<style>${styleSheet}</style>` };
-const scriptElement: Html = { markup: `<script>${passwordToggleScript}</script>` };
+const scriptElement: Html = { markup: `<script>${pageScript}</script>` };
 
 function renderIcon(name: keyof typeof iconPaths): Html {
   return html`<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${iconPaths[name]}" /></svg>`;
@@ -52,6 +52,7 @@ export function renderPage(
           <h1>${title}</h1>
           ${errorBand}${content}
         </main>
+        ${scriptElement}
       </body>
     </html>`;
 }
@@ -104,9 +105,8 @@ export function renderField(
 
 export function renderPasswordToggle({ locale }: PageState): Html {
   return html`<label class="toggle" hidden>
-      <input type="checkbox" autocomplete="off" />${pageTexts[locale].showPassword}
-    </label>
-    ${scriptElement}`;
+    <input type="checkbox" autocomplete="off" />${pageTexts[locale].showPassword}
+  </label>`;
 }
 
 /** The service validates, because a browser's own messages ignore the page's language. */

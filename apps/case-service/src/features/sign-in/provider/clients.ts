@@ -1,7 +1,7 @@
 import type { ClientMetadata } from 'oidc-provider';
 import type { ServiceSettings } from '../../../infra/settings';
 
-const WEB_CLIENT_ID = 'voter-web';
+export const WEB_CLIENT_ID = 'voter-web';
 export const PHONE_CLIENT_ID = 'voter-phone';
 const PHONE_APP_URL = 'registrovoto://';
 

@@ -79,6 +79,8 @@ export function Dialog(props: DialogProps): ReactNode {
               loading={mutation?.isPending}
               disabled={props.isConfirmDisabled}
               data-autofocus={confirmsOnEnter}
+              // Mantine focuses after a timeout, which a fast typist's Enter would precede.
+              autoFocus={confirmsOnEnter}
             >
               {confirmLabel}
             </Button>

@@ -65,7 +65,8 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
 });
 
 const resolveVariantColors: VariantColorsResolver = ({ variant, color = 'accent' }) => {
-  const ink = `var(--${color})`;
+  // Mantine's own controls, such as the password toggle, ask for gray.
+  const ink = `var(--${color === 'gray' ? 'muted-text' : color})`;
   switch (variant) {
     case 'filled':
       return {
@@ -105,7 +106,7 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   focusClassName: classes.focus,
-  fontFamily: 'system-ui, -apple-system, "Segoe UI", Roboto, Arial, sans-serif',
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
   fontSizes: { xs: '0.75rem', sm: '0.875rem', md: '0.875rem', lg: '1rem', xl: '1.125rem' },
   spacing: { xs: '0.5rem', sm: '0.75rem', md: '1rem', lg: '1.5rem', xl: '2rem' },
   headings: {

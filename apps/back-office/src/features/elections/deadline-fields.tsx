@@ -1,6 +1,6 @@
-import { Checkbox, Divider, Input, SimpleGrid, TextInput } from '@mantine/core';
+import { Checkbox, Divider, Input, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { modalities, wording, type Modality } from '@voter/rules';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../locales/use-locale';
 import { Section } from '../../ui/page';
@@ -12,33 +12,36 @@ const bounds = [
   { bound: 'closesAt', field: 'registrationClosesAt' },
 ] as const;
 
+const columns = { base: 1, md: 3 };
+
 // Without a maximum, the browser's year box takes six digits.
 const timeInputProps = { type: 'datetime-local', max: '9999-12-31T23:59' };
 
 export function DeadlineFields({ form }: FieldsProps): ReactNode {
   const { t } = useTranslation();
+  // A half-typed time may equal another window's by chance, and must not take that window along.
+  const [valuesAtFocus, setValuesAtFocus] = useState(form.values);
   return (
     <Section
       title={t('elections.sections.deadlines')}
       description={t('elections.hints.deadlines', { timeZone: form.values.timeZone })}
     >
-      <SimpleGrid cols={{ base: 1, md: 3 }} mb="xs">
+      <SimpleGrid cols={columns}>
+        <Text fw={700} my="auto">
+          {t('elections.registration')}
+        </Text>
         {bounds.map(({ bound, field }) => (
           <TextInput
             key={field}
             {...timeInputProps}
             label={t(`elections.fields.${field}`)}
             {...form.getInputProps(field)}
+            onFocus={() => setValuesAtFocus(form.values)}
             onChange={(event) =>
-              form.setValues(moveRegistrationBound(form.values, bound, event.currentTarget.value))
+              form.setValues(moveRegistrationBound(valuesAtFocus, bound, event.currentTarget.value))
             }
           />
         ))}
-        <TextInput
-          {...timeInputProps}
-          label={t('elections.fields.cancelClosesAt')}
-          {...form.getInputProps('cancelClosesAt')}
-        />
       </SimpleGrid>
       {modalities.map((modality) => (
         <Fragment key={modality}>
@@ -49,6 +52,17 @@ export function DeadlineFields({ form }: FieldsProps): ReactNode {
       {form.errors.modalities && (
         <Input.Error role="alert">{t('elections.noModality')}</Input.Error>
       )}
+      <Divider color="var(--divider)" />
+      <SimpleGrid cols={columns}>
+        <Text fw={700} my="auto">
+          {t('elections.cancellation')}
+        </Text>
+        <TextInput
+          {...timeInputProps}
+          label={t('elections.fields.cancelClosesAt')}
+          {...form.getInputProps('cancelClosesAt')}
+        />
+      </SimpleGrid>
     </Section>
   );
 }
@@ -67,7 +81,7 @@ function WindowFields({ form, modality }: FieldsProps & { modality: Modality }):
   }
 
   return (
-    <SimpleGrid cols={{ base: 1, md: 3 }} role="group" aria-label={name}>
+    <SimpleGrid cols={columns} role="group" aria-label={name}>
       <Checkbox
         label={name}
         my="auto"

@@ -80,13 +80,13 @@ export function moveRegistrationBound(
   values: ElectionValues,
   bound: keyof RegistrationWindow,
   localTime: string,
-): ElectionValues {
+): Partial<ElectionValues> {
   const field = bound === 'opensAt' ? 'registrationOpensAt' : 'registrationClosesAt';
   const windows = buildWindows(modalities, (modality) => {
     const window = values.windows[modality] ?? { opensAt: '', closesAt: '' };
     return window[bound] === values[field] ? { ...window, [bound]: localTime } : window;
   });
-  return { ...values, [field]: localTime, windows };
+  return { [field]: localTime, windows };
 }
 
 export function findFormErrors(values: ElectionValues): FormError[] {

@@ -13,7 +13,8 @@ export function PasswordField(props: PasswordInputProps): ReactNode {
     <PasswordInput
       label={t('signIn.password')}
       size="md"
-      visibilityToggleButtonProps={{ 'aria-label': t('signIn.reveal'), tabIndex: 0, color: 'text' }}
+      visibilityToggleFocusable
+      visibilityToggleButtonProps={{ 'aria-label': t('signIn.reveal') }}
       {...props}
     />
   );

@@ -52,6 +52,8 @@ export const elections = {
   unsavedTitle: 'Leave without saving?',
   unsavedHint: 'Your changes to this election will be lost.',
   discard: 'Discard changes',
+  registration: 'Registration period',
+  cancellation: 'Time to cancel a request',
   noModality: 'Offer at least one modality.',
   phoneLine: 'Helpline {{number}}',
   anyOtherCountry: 'Any other country',

@@ -52,6 +52,8 @@ export const elections = {
   unsavedTitle: '¿Salir sin guardar?',
   unsavedHint: 'Se perderán los cambios que hizo en esta elección.',
   discard: 'Descartar cambios',
+  registration: 'Periodo de registro',
+  cancellation: 'Plazo para cancelar una solicitud',
   noModality: 'Ofrezca al menos una modalidad.',
   phoneLine: 'Línea de ayuda {{number}}',
   anyOtherCountry: 'Cualquier otro país',

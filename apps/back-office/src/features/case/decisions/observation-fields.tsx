@@ -72,7 +72,7 @@ export function ObservationFields(props: ObservationFieldsProps): ReactNode {
             describeOption={getTargetLabel}
             value={draft.target}
             data-autofocus
-            autoFocus={number > 1}
+            autoFocus
             onChange={(target) => onChange({ ...draft, ...selectTarget(target) })}
           />
           <OptionalSelect

@@ -40,7 +40,7 @@
   }
 
   /* Pages fit the width, so a scrollbar that came and went would resize them in a loop. */
-  &:has([role='img']) {
+  &:has([data-fit='width']) {
     scrollbar-gutter: stable;
   }
 }

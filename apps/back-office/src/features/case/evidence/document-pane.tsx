@@ -31,6 +31,9 @@ export function DocumentPane(props: DocumentPaneProps): ReactNode {
   const { zoom, zoomIn, zoomOut, viewportProps } = useViewport();
   const [rotation, setRotation] = useState(0);
 
+  // A proof is a page of small print, which is legible only at the pane's full width.
+  const imageFit = document.kind.endsWith('_proof') ? 'width' : 'contain';
+
   const reportState = useEffectEvent((next: LoadState) => onLoadStateChange?.(next));
   useEffect(() => reportState(state), [state]);
 
@@ -74,7 +77,7 @@ export function DocumentPane(props: DocumentPaneProps): ReactNode {
           </Band>
         )}
         {file?.type === 'image' && (
-          <Sheet aspectRatio={file.aspectRatio} fit="contain" zoom={zoom} rotation={rotation}>
+          <Sheet aspectRatio={file.aspectRatio} fit={imageFit} zoom={zoom} rotation={rotation}>
             <img src={file.objectUrl} alt={title} draggable={false} onError={reportFailure} />
           </Sheet>
         )}

@@ -20,13 +20,14 @@
     left: 50%;
     width: 100cqw;
     height: 100cqh;
-    translate: -50% -50%;
+    margin: -50cqh -50cqw;
     rotate: var(--rotation);
   }
 
   &[data-sideways] > * {
     width: 100cqh;
     height: 100cqw;
+    margin: -50cqw -50cqh;
   }
 
   & canvas {

@@ -92,7 +92,7 @@ function DeliveryLine({
   return (
     <Text fz={13} c={hasFailed ? 'danger' : 'dimmed'} fw={hasFailed ? 700 : undefined}>
       {t(`notices.channels.${channel}`)}: {t(`notices.outcomes.${outcome}`)}
-      {at && ` · ${formatTimestamp(at, locale)}`}
+      {at && outcome !== 'skipped' && ` · ${formatTimestamp(at, locale)}`}
     </Text>
   );
 }

@@ -77,3 +77,10 @@ test('the timeline runs forwards even if the clock does not', async () => {
   const [submitted, cancelled] = (await sendCancellation()).body.statusEvents;
   expect(cancelled.at).toBe(submitted.at);
 });
+
+test("another account's cancellation leaves the request as it was", async () => {
+  const [owner, stranger] = [await service.createApplicant(), await service.createApplicant()];
+  const { id } = await owner.submitRequest();
+  await stranger.call('POST /requests/:id/cancel', { params: { id }, body: { reason: 'other' } });
+  expect((await owner.readRequest(id)).status).toBe('submitted');
+});

@@ -79,7 +79,7 @@ function addPageRoutes(server: FastifyInstance, service: StandInService): void {
 
   server.get<{ Params: { index: string } }>('/mail/:index', ({ params }, reply) => {
     const message = service.mail.messages[Number(params.index)];
-    if (!message) return reply.callNotFound();
+    if (!message) return reply.code(404).send({ message: 'No caught mail has this index.' });
     return reply
       .type(HTML_TYPE)
       .header('content-security-policy', "script-src 'none'")
@@ -88,7 +88,7 @@ function addPageRoutes(server: FastifyInstance, service: StandInService): void {
 
   server.get<{ Params: { name: string } }>('/samples/:name', async ({ params }, reply) => {
     const file = findSampleFile(params.name);
-    if (!file) return reply.callNotFound();
+    if (!file) return reply.code(404).send({ message: 'No sample file has this name.' });
     return reply.type(file.mimeType).send(await file.render());
   });
 

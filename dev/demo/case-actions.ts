@@ -7,7 +7,7 @@ import {
   listOpenObservations,
   type DocumentKind,
 } from '@voter/rules';
-import { toRequestFields } from '../samples/person';
+import { toRequestFields } from '../samples';
 import { buildDemoFields, getDemoObservation, renderDemoDocument } from './case-content';
 import type { DemoAction, DemoCase } from './cases';
 import type { DemoClient } from './demo-client';

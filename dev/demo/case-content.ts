@@ -6,9 +6,9 @@ import {
   renderAddressProof,
   renderJustification,
   renderSignature,
+  toRequestFields,
 } from '../samples';
 import { renderCardPhoto, renderPlainCard } from '../samples/card-photos';
-import { toRequestFields } from '../samples/person';
 import type { DemoCase, DemoDefect } from './cases';
 
 interface DemoObservation {

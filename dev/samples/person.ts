@@ -7,7 +7,7 @@ import { generateResidence, type Residence } from './residences';
 export type CardModel = 'E' | 'F' | 'G' | 'H' | '2026';
 
 /** The seven card fields, as a request carries them. */
-export type SampleCard = Omit<CardValues, 'populationCode'>;
+type SampleCard = Omit<CardValues, 'populationCode'>;
 
 export interface SamplePerson extends Residence {
   name: PersonName;

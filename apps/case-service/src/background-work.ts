@@ -8,12 +8,10 @@ import { reminderScheduling } from './features/notices/reminders';
 import { tallyMerge } from './features/dashboard/merge-tallies';
 import { overdueHandling } from './features/review/handle-overdue-cases';
 import { credentialExpiry } from './features/sign-in/expire-credentials';
-import { invitationMailJob } from './features/staff/issue-invitation';
+import { invitationDelivery } from './features/staff/deliver-invitations';
 import { idempotencyKeyExpiry } from './infra/idempotency/write-once';
-import type { Job, Sweep } from './infra/jobs/job';
+import type { Sweep } from './infra/jobs/job';
 import { keyReload } from './infra/sealing/sealer';
-
-export const jobs: Job<Collaborators, never>[] = [invitationMailJob];
 
 /** `runDueJobs` follows this order, so a sweep comes after those that leave work for it. */
 export const sweeps: Sweep<Collaborators>[] = [
@@ -27,5 +25,6 @@ export const sweeps: Sweep<Collaborators>[] = [
   pushReceiptCheck,
   mailDelivery,
   pushDelivery,
+  invitationDelivery,
   auditChaining,
 ];

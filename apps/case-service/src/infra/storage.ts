@@ -1,14 +1,11 @@
-import type { Pool } from 'pg';
 import { createDatabase, createPool, type Database } from './database/database';
 import { applyMigrations, assertMigrated } from './database/migrate';
-import { migrateJobQueue } from './jobs/queue-worker';
 import type { Logger } from './logger';
 import { createMissingKeys, loadWorkingKeys } from './sealing/keyring';
 import { createSealer, type Sealer } from './sealing/sealer';
 import type { StorageSettings } from './settings';
 
 export interface Storage {
-  pool: Pool;
   database: Database;
   /**
    * One connection for reloading keys and elections. On the main pool a reload could deadlock,
@@ -24,11 +21,10 @@ export async function migrateStorage(
   { databaseUrl, secretKeys }: Pick<StorageSettings, 'databaseUrl' | 'secretKeys'>,
   logger: Logger,
 ): Promise<string[]> {
-  const pool = createPool(databaseUrl, 1, logger);
+  const pool = createPool({ databaseUrl }, 1, logger);
   try {
     const database = createDatabase(pool);
     const appliedNames = await applyMigrations(database);
-    await migrateJobQueue(pool, logger);
     await createMissingKeys(database, secretKeys);
     return appliedNames;
   } finally {
@@ -38,8 +34,8 @@ export async function migrateStorage(
 
 /** Throws a `StartupError` if migrations are pending or `secretKeys` do not open the data. */
 export async function openStorage(settings: StorageSettings, logger: Logger): Promise<Storage> {
-  const pool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
-  const cachePool = createPool(settings.databaseUrl, 1, logger);
+  const pool = createPool(settings, settings.databasePoolSize, logger);
+  const cachePool = createPool(settings, 1, logger);
   const database = createDatabase(pool);
   const cacheDatabase = createDatabase(cachePool);
 
@@ -50,7 +46,7 @@ export async function openStorage(settings: StorageSettings, logger: Logger): Pr
   try {
     await assertMigrated(database);
     const sealer = await createSealer(() => loadWorkingKeys(cacheDatabase, settings.secretKeys));
-    return { pool, database, cacheDatabase, sealer, close };
+    return { database, cacheDatabase, sealer, close };
   } catch (error) {
     await close();
     throw error;

@@ -1,4 +1,5 @@
 import type { Locale } from '@voter/rules';
+import { sql } from 'kysely';
 import type { Database } from '../../infra/database/database';
 import type { Sealer } from '../../infra/sealing/sealer';
 
@@ -39,7 +40,7 @@ export async function findCredentials(
   return { ...member, ...(await sealer.openJson<Secrets>(`staff-secrets:${row.staffId}`, sealed)) };
 }
 
-/** Replaces all of a member's credentials. */
+/** Replaces all of a member's credentials. An invitation goes in the outbox. */
 export async function saveCredentials(
   database: Database,
   sealer: Sealer,
@@ -50,6 +51,7 @@ export async function saveCredentials(
     email_hash: sealer.hash('staff-email', email),
     sealed_secrets: sealer.sealJson(`staff-secrets:${id}`, secrets),
     invitation_hash: secrets.invitation && sealer.hash('invitation', secrets.invitation.token),
+    invitation_due_at: secrets.invitation && sql<Date>`now()`,
     used_code_step: 0,
   };
   await database

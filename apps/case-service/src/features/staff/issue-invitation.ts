@@ -1,16 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import type { StaffMember } from '@voter/contract';
 import { addMilliseconds, DAY_MS } from '@voter/rules';
-import type { Collaborators } from '../../collaborators';
 import type { Database } from '../../infra/database/database';
-import type { Job } from '../../infra/jobs/job';
-import { enqueueJob } from '../../infra/jobs/job-store';
 import type { Sealer } from '../../infra/sealing/sealer';
 import { generateAuthenticatorSecret } from './authenticator';
-import { findCredentials, saveCredentials } from './credential-store';
-import { composeInvitationMail, INVITATION_LIFETIME_DAYS } from './invitation-mail';
+import { saveCredentials } from './credential-store';
+import { INVITATION_LIFETIME_DAYS } from './invitation-mail';
 import { deleteMemberSessions } from './session-store';
-import { listStaffMembers } from './staff-store';
 
 const TOKEN_BYTES = 32;
 
@@ -28,7 +24,6 @@ export async function issueInvitation(
     passwordHash: null,
   });
   await deleteMemberSessions(transaction, member.id);
-  await enqueueJob(transaction, invitationMailJob, { staffId: member.id });
   return token;
 }
 
@@ -36,21 +31,3 @@ export async function issueInvitation(
 export function buildInvitationUrl(backOfficeUrl: string, token: string): string {
   return `${backOfficeUrl}/invitation#${token}`;
 }
-
-export const invitationMailJob: Job<
-  Pick<Collaborators, 'database' | 'mailer' | 'sealer' | 'settings'>,
-  { staffId: string }
-> = {
-  name: 'mail-invitation',
-  async run({ database, mailer, sealer, settings }, { staffId }) {
-    const [member] = await listStaffMembers(database, sealer, [staffId]);
-    const credentials = await findCredentials(database, sealer, { staffId });
-    if (member?.state !== 'invited' || !credentials?.invitation) return;
-
-    const url = buildInvitationUrl(settings.backOfficeUrl, credentials.invitation.token);
-    const content = composeInvitationMail(member.name, url, credentials.locale);
-    if ((await mailer.sendMail(member.email, content)) === 'unavailable') {
-      throw new Error(`The mail server did not accept the invitation of staffId ${staffId}`);
-    }
-  },
-};

@@ -25,23 +25,25 @@ export async function acquireConnection(pool: pg.Pool): Promise<PostgresPoolClie
   const client = await pool.connect().catch((error: unknown) => {
     throw new DatabaseUnavailableError(error);
   });
-  let shouldDiscard = false;
+  let outage: DatabaseUnavailableError | undefined;
 
   async function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    // A rollback would wait behind a statement that timed out. Discarding the connection does it.
+    if (outage) throw outage;
     const name = values.length > 0 ? getStatementName(text) : undefined;
     try {
       return await client.query({ name, text, values });
     } catch (error) {
       if (!isTransientError(error)) throw error;
-      shouldDiscard = true;
-      throw new DatabaseUnavailableError(error);
+      outage = new DatabaseUnavailableError(error);
+      throw outage;
     }
   }
 
   return {
     // Kysely's other overload takes a cursor, which it uses only when the dialect is given one.
     query: runQuery as unknown as PostgresPoolClient['query'],
-    release: () => client.release(shouldDiscard),
+    release: () => client.release(outage),
   };
 }
 

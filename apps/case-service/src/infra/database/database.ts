@@ -10,11 +10,19 @@ export type Database = Kysely<Tables>;
 /** Covers both connecting and waiting for a free connection, within a client's 15 s timeout. */
 const CONNECTION_TIMEOUT_MS = 12_000;
 
-export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+export function createPool(
+  { databaseUrl, databaseTimeoutMs }: { databaseUrl: string; databaseTimeoutMs?: number },
+  poolSize: number,
+  logger: Logger,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // On a link that silently drops packets, the first frees this end and the others the server's.
+    query_timeout: databaseTimeoutMs,
+    statement_timeout: databaseTimeoutMs,
+    idle_in_transaction_session_timeout: databaseTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     application_name: 'case-service',

@@ -13,12 +13,4 @@ export const foundation = `
     created_at timestamptz not null default now()
   );
   create index idempotency_keys_by_age on idempotency_keys (created_at);
-
-  create table job_outbox (
-    id bigint generated always as identity primary key,
-    name text not null,
-    payload json not null,
-    due_at timestamptz not null default '-infinity'
-  );
-  create index job_outbox_by_due_time on job_outbox (due_at);
 `;

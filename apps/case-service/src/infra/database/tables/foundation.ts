@@ -12,10 +12,4 @@ export interface FoundationTables {
     result: ColumnType<unknown, never, string>;
     created_at: Generated<Date>;
   };
-  job_outbox: {
-    id: Generated<string>;
-    name: string;
-    payload: ColumnType<unknown, string, never>;
-    due_at: Generated<Date>;
-  };
 }

@@ -16,6 +16,7 @@ export interface StaffTables {
     sealed_secrets: Buffer;
     used_code_step: Generated<number>;
     invitation_hash: Buffer | null;
+    invitation_due_at: Date | null;
   };
   staff_sessions: {
     id: string;

@@ -15,8 +15,12 @@ export const staff = `
     -- The time step of the last authenticator code that was accepted.
     used_code_step integer not null default 0,
     -- Null once the invitation is accepted.
-    invitation_hash bytea unique
+    invitation_hash bytea unique,
+    -- When to e-mail the invitation. Null once that is settled.
+    invitation_due_at timestamptz
   );
+  create index staff_invitation_outbox on staff_credentials (invitation_due_at)
+    where invitation_due_at is not null;
 
   create table staff_sessions (
     id uuid primary key,

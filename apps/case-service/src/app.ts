@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { jobs, sweeps } from './background-work';
+import { sweeps } from './background-work';
 import type { Adapters, Collaborators } from './collaborators';
 import { addAccountRoutes } from './features/accounts/account-routes';
 import { checkAccount } from './features/accounts/check-account';
@@ -43,13 +43,13 @@ export interface Service {
 export async function buildService(adapters: Adapters): Promise<Service> {
   const { settings, logger, mailer, media, cardReader } = adapters;
   const storage = await openStorage(settings, logger);
-  const { pool, database, sealer } = storage;
+  const { database, sealer } = storage;
   const collaborators: Collaborators = {
     ...adapters,
     database,
     sealer,
     elections: createElectionCache(storage.cacheDatabase),
-    fileProcessor: createFileProcessor(logger),
+    fileProcessor: createFileProcessor(logger, settings.coreCount),
     geocoder: createGeocoder(logger),
     receiptRenderer: createReceiptRenderer(logger),
   };
@@ -78,7 +78,7 @@ export async function buildService(adapters: Adapters): Promise<Service> {
   addStaffRoutes(router, collaborators);
   addReceiptRoutes(router, collaborators);
 
-  const jobRunner = createJobRunner(collaborators, { pool, jobs, sweeps });
+  const jobRunner = createJobRunner(collaborators, sweeps);
 
   async function close(): Promise<void> {
     await Promise.all([http.close(), jobRunner.stop()]);

@@ -1,32 +1,28 @@
-import { fileURLToPath } from 'node:url';
-import { pino } from 'pino';
-import { buildService } from './app';
-import { createLogger } from './infra/logger';
-import { readEnvironment } from './infra/settings';
+import { startCluster } from './infra/cluster/start-cluster';
+import { waitForStopSignal } from './infra/cluster/stop-signal';
+import { createStandardOutputLogger } from './infra/logger';
+import { startMetricsServer } from './infra/metrics/metrics-server';
+import { getProcessCount, readEnvironment } from './infra/settings';
 import { exitOnStartupError } from './infra/startup-error';
-import { createProductionAdapters } from './production-adapters';
+import { resolveWorkerUrl } from './infra/workers/process-pool';
 
-async function startService(): Promise<void> {
+async function runPrimary(): Promise<void> {
   const environment = readEnvironment(process.env);
-  const logger = createLogger(environment.LOG_LEVEL, pino.destination({ sync: false }));
-  const adapters = await createProductionAdapters(environment, logger);
-  const service = await buildService({
-    ...adapters,
-    settings: {
-      ...adapters.settings,
-      appDirectory: fileURLToPath(new URL('../../applicant/dist', import.meta.url)),
-      backOfficeDirectory: fileURLToPath(new URL('../../back-office/dist', import.meta.url)),
-    },
+  const { LOG_LEVEL, METRICS_HOST, METRICS_PORT, PUBLIC_URL } = environment;
+  const logger = createStandardOutputLogger(LOG_LEVEL);
+  const processCount = getProcessCount(environment);
+  const stopSignal = waitForStopSignal();
+
+  const cluster = await startCluster({
+    workerUrl: resolveWorkerUrl('cluster-worker', import.meta.url),
+    processCount,
+    logger,
   });
+  if (METRICS_PORT) await startMetricsServer({ host: METRICS_HOST, port: METRICS_PORT }, logger);
+  logger.info({ url: PUBLIC_URL, processCount }, 'Service started');
 
-  await service.http.listen({ host: environment.HOST, port: environment.PORT });
-  service.jobRunner.start();
-
-  const signal = await new Promise((resolve) =>
-    process.on('SIGINT', resolve).on('SIGTERM', resolve),
-  );
-  logger.info({ signal }, 'Shutting down');
-  await service.close();
+  logger.info({ signal: await stopSignal }, 'Shutting down');
+  process.exit(await cluster.stop());
 }
 
-await startService().catch(exitOnStartupError);
+await runPrimary().catch(exitOnStartupError);

@@ -1,14 +1,13 @@
-import { execFile } from 'node:child_process';
 import { mkdir } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import { SetupError } from '../../../dev/setup-error';
+import { buildBackOffice } from '../../../scripts/build-back-office';
 import { exportWebApp } from '../../../scripts/export-app';
 import { appDirectory, backOfficeDirectory } from './directories';
 
 const BUILDS = {
-  all: [buildApp, buildBackOffice],
+  all: [buildApp, buildStaffSite],
   app: [buildApp],
-  'back-office': [buildBackOffice],
+  'back-office': [buildStaffSite],
   none: [],
 };
 
@@ -27,8 +26,6 @@ function buildApp() {
   return exportWebApp({ entry: 'development', outputDirectory: appDirectory });
 }
 
-function buildBackOffice() {
-  const viteArguments = ['--outDir', backOfficeDirectory, '--emptyOutDir'];
-  const npmArguments = ['run', 'build', '--workspace', 'apps/back-office', '--', ...viteArguments];
-  return promisify(execFile)('npm', npmArguments);
+function buildStaffSite() {
+  return buildBackOffice(backOfficeDirectory);
 }

@@ -1,4 +1,3 @@
-import { buildService } from '../app';
 import type { Collaborators } from '../collaborators';
 import { createLogger } from '../infra/logger';
 import { readEnvironment, readStorageSettings, type StorageSettings } from '../infra/settings';
@@ -21,6 +20,8 @@ export async function runWithStorage(
 export async function runWithService(
   runCommand: (collaborators: Collaborators) => Promise<void>,
 ): Promise<void> {
+  // Imported on demand, so that the other commands do not load the whole service.
+  const { buildService } = await import('../app');
   const adapters = await createProductionAdapters(readEnvironment(process.env), commandLogger);
   const service = await buildService(adapters);
   await runCommand(service.collaborators).finally(service.close);

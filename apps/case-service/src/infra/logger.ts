@@ -9,6 +9,18 @@ export function createLogger(level: LevelWithSilent, destination: DestinationStr
   );
 }
 
+/** A pipe keeps a write of up to this size whole, so that the lines of two processes never mix. */
+const ATOMIC_WRITE_BYTES = 4096;
+/** Lines past this backlog are dropped, so that a stalled log collector cannot exhaust memory. */
+const MAX_BACKLOG_BYTES = 16 * 1024 * 1024;
+
+export function createStandardOutputLogger(level: LevelWithSilent): Logger {
+  return createLogger(
+    level,
+    pino.destination({ sync: false, maxWrite: ATOMIC_WRITE_BYTES, maxLength: MAX_BACKLOG_BYTES }),
+  );
+}
+
 /** Omits an error's other properties, where libraries put rows, recipients and payloads. */
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };

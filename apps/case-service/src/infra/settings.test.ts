@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { readEnvironment, readStorageSettings } from './settings';
+import {
+  getProcessCount,
+  readEnvironment,
+  readStorageSettings,
+  toServiceSettings,
+} from './settings';
 
 const key = Buffer.alloc(32, 7).toString('base64');
 const validVariables = {
@@ -36,7 +41,9 @@ test.each([
   ['SECRET_KEYS', 'first:c2hvcnQ='],
   ['SECRET_KEYS', `first:${key},first:${key}`],
   ['TRUSTED_PROXIES', 'true'],
-  ['DATABASE_POOL_SIZE', '1'],
+  ['DATABASE_CONNECTIONS', '1'],
+  ['PROCESS_COUNT', '0'],
+  ['METRICS_PORT', 'none'],
 ])('a malformed %s is named: %s', (name, value) => {
   expect(() => readEnvironment({ ...validVariables, [name]: value })).toThrow(
     `${name} is malformed`,
@@ -68,4 +75,25 @@ test('lists keep their order and ignore spaces', () => {
 test('storage needs only the database and its keys', () => {
   const { DATABASE_URL, SECRET_KEYS } = validVariables;
   expect(readStorageSettings({ DATABASE_URL, SECRET_KEYS }).databaseUrl).toBe(DATABASE_URL);
+});
+
+test.each([1, 2, 4, 8, 10])('by default each of %i cores gets a process', (coreCount) => {
+  expect(getProcessCount(readEnvironment(validVariables), coreCount)).toBe(coreCount);
+});
+
+test.each([1, 3, 4, 7, 16, 192])('%i cores share at most 40 connections', (coreCount) => {
+  const environment = readEnvironment(validVariables);
+  const { databasePoolSize } = toServiceSettings(environment, coreCount);
+  expect(databasePoolSize).toBeGreaterThanOrEqual(3);
+  expect((databasePoolSize + 1) * getProcessCount(environment, coreCount)).toBeLessThanOrEqual(40);
+});
+
+test('processes share the cores', () => {
+  const environment = readEnvironment({ ...validVariables, PROCESS_COUNT: '2' });
+  expect(toServiceSettings(environment, 8).coreCount).toBe(4);
+});
+
+test('more processes than the connections allow are refused', () => {
+  const environment = readEnvironment({ ...validVariables, PROCESS_COUNT: '11' });
+  expect(() => getProcessCount(environment)).toThrow('DATABASE_CONNECTIONS must be at least');
 });

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 import { KEY_BYTES } from './sealing/cipher';
 import type { SecretKey } from './sealing/keyring';
@@ -6,6 +7,8 @@ import { StartupError } from './startup-error';
 export interface StorageSettings {
   databaseUrl: string;
   databasePoolSize: number;
+  /** How long either end of a connection waits for the other. Default: without limit. */
+  databaseTimeoutMs?: number;
   /** Newest first. */
   secretKeys: SecretKey[];
 }
@@ -17,6 +20,8 @@ export interface ServiceSettings extends StorageSettings {
   appUrl: string;
   backOfficeUrl: string;
   trustedProxies: string[];
+  /** This process's share of the machine's cores. Default: all of them. */
+  coreCount?: number;
   /** Origins other than `publicUrl` that may call the service from a browser. */
   allowedOrigins: string[];
   /** Sign-in may also return to these: http(s) URIs for the web client, others for the phone's. */
@@ -27,6 +32,12 @@ export interface ServiceSettings extends StorageSettings {
 }
 
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+/** Three for calls and jobs, and one for reloading keys and elections. */
+const MIN_CONNECTIONS_PER_PROCESS = 4;
+
+const portSchema = z.coerce.number().int().min(1).max(65_535);
+const hostSchema = z.union([z.hostname(), z.ipv6()]);
 
 const listSchema = z
   .string()
@@ -51,13 +62,22 @@ const publicUrlSchema = z
 // Each description completes the sentence "NAME must be …".
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).describe('a postgres:// URL'),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10).describe('an integer from 4'),
+  DATABASE_CONNECTIONS: z.coerce
+    .number()
+    .int()
+    .min(MIN_CONNECTIONS_PER_PROCESS)
+    // Two instances and an operator's command fit PostgreSQL's default of 100.
+    .default(40)
+    .describe(`an integer from ${MIN_CONNECTIONS_PER_PROCESS}`),
+  PROCESS_COUNT: z.coerce.number().int().min(1).optional().describe('an integer from 1'),
   SECRET_KEYS: listSchema
     .pipe(z.array(secretKeySchema).min(1))
     .refine((keys) => new Set(keys.map(({ id }) => id)).size === keys.length)
     .describe('a comma-separated list of id:base64-of-32-bytes with distinct ids, newest first'),
-  PORT: z.coerce.number().int().min(1).max(65_535).describe('a port from 1 to 65535'),
-  HOST: z.union([z.hostname(), z.ipv6()]).describe('a host name or IP address to listen on'),
+  PORT: portSchema.describe('a port from 1 to 65535'),
+  HOST: hostSchema.describe('a host name or IP address to listen on'),
+  METRICS_PORT: portSchema.optional().describe('a port from 1 to 65535'),
+  METRICS_HOST: hostSchema.default('127.0.0.1').describe('a host name or IP address to listen on'),
   PUBLIC_URL: publicUrlSchema.describe('an https:// URL without a path (http:// on loopback)'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./ }).describe('an smtp:// or smtps:// URL'),
   MAIL_FROM: z
@@ -81,7 +101,6 @@ const environmentSchema = z.object({
 
 const storageEnvironmentSchema = environmentSchema.pick({
   DATABASE_URL: true,
-  DATABASE_POOL_SIZE: true,
   SECRET_KEYS: true,
 });
 
@@ -97,9 +116,28 @@ export function readStorageSettings(variables: NodeJS.ProcessEnv): StorageSettin
   return toStorageSettings(parseVariables(storageEnvironmentSchema, variables));
 }
 
-export function toServiceSettings(environment: Environment): ServiceSettings {
+/** By default one for each core, as far as `DATABASE_CONNECTIONS` allows. */
+export function getProcessCount(
+  { PROCESS_COUNT, DATABASE_CONNECTIONS }: Environment,
+  machineCoreCount = availableParallelism(),
+): number {
+  const maxProcessCount = Math.floor(DATABASE_CONNECTIONS / MIN_CONNECTIONS_PER_PROCESS);
+  if (PROCESS_COUNT === undefined) return Math.min(machineCoreCount, maxProcessCount);
+  if (PROCESS_COUNT <= maxProcessCount) return PROCESS_COUNT;
+  throw new StartupError(
+    `DATABASE_CONNECTIONS must be at least ${MIN_CONNECTIONS_PER_PROCESS} times PROCESS_COUNT.`,
+  );
+}
+
+/** The settings of one process, with its share of the connections and cores. */
+export function toServiceSettings(
+  environment: Environment,
+  machineCoreCount = availableParallelism(),
+): ServiceSettings {
+  const processCount = getProcessCount(environment, machineCoreCount);
   return {
-    ...toStorageSettings(environment),
+    ...toStorageSettings(environment, Math.floor(environment.DATABASE_CONNECTIONS / processCount)),
+    coreCount: Math.ceil(machineCoreCount / processCount),
     publicUrl: environment.PUBLIC_URL,
     appUrl: `${environment.PUBLIC_URL}/app`,
     backOfficeUrl: `${environment.PUBLIC_URL}/back-office`,
@@ -110,10 +148,12 @@ export function toServiceSettings(environment: Environment): ServiceSettings {
 
 function toStorageSettings(
   environment: z.output<typeof storageEnvironmentSchema>,
+  connectionCount = MIN_CONNECTIONS_PER_PROCESS,
 ): StorageSettings {
   return {
     databaseUrl: environment.DATABASE_URL,
-    databasePoolSize: environment.DATABASE_POOL_SIZE,
+    // `openStorage` adds the connection for keys and elections.
+    databasePoolSize: connectionCount - 1,
     secretKeys: environment.SECRET_KEYS,
   };
 }

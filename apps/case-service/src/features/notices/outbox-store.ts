@@ -1,8 +1,9 @@
 import type { Delivery, NoticeKind } from '@voter/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infra/database/database';
 
 type Channel = 'email' | 'push';
+export type ChannelCounts = Record<Channel, number>;
 
 /** Longer than a send can take. After it, the notices of a killed process are due again. */
 const LEASE_SECONDS = 25;
@@ -77,4 +78,23 @@ export async function saveDeliveryResults(
     ) as result (request_id, sequence, outcome)
     where notices.request_id = result.request_id and notices.sequence = result.sequence
   `.execute(database);
+}
+
+export function countPendingNotices(database: Database): Promise<ChannelCounts> {
+  return countByChannel(database, (channel) => sql`${sql.ref(`${channel}_due_at`)} is not null`);
+}
+
+export function countFailedNotices(database: Database): Promise<ChannelCounts> {
+  return countByChannel(database, (channel) => sql`${sql.ref(`${channel}_outcome`)} = 'failed'`);
+}
+
+function countByChannel(
+  database: Database,
+  buildCondition: (channel: Channel) => RawBuilder<boolean>,
+): Promise<ChannelCounts> {
+  const buildCount = (channel: Channel): RawBuilder<number> =>
+    sql`(select count(*)::integer from notices where ${buildCondition(channel)})`;
+  return database
+    .selectNoFrom([buildCount('email').as('email'), buildCount('push').as('push')])
+    .executeTakeFirstOrThrow();
 }

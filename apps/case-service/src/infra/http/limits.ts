@@ -7,6 +7,9 @@ export const MAX_JSON_DEPTH = 16;
 /** The time to send a whole request: enough for a 10 MB file at 150 kbit/s. */
 export const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
+/** How long a shutdown waits for the calls in progress. Clients repeat those that it cuts off. */
+export const DRAIN_TIMEOUT_MS = 15_000;
+
 /**
  * Calls to one route in one process, for each account or member of staff, or for each address on
  * a public route. They stop a runaway client, and are far above what people do.

@@ -5,7 +5,8 @@ import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { refuse } from '../refusal';
 import type { ServiceSettings } from '../settings';
-import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS } from './limits';
+import { drainConnectionsOnClose } from './drain-connections';
+import { DRAIN_TIMEOUT_MS, MAX_JSON_BYTES, REQUEST_TIMEOUT_MS } from './limits';
 import { registerOpenApi } from './openapi';
 import { PROBLEM_MEDIA_TYPE, sendError, sendProblem, toProblem } from './problem';
 import { createSecurityHeadersHook } from './security-headers';
@@ -37,6 +38,7 @@ export async function createHttpServer(
   http.setErrorHandler((error, _request, reply) => sendError(reply, error));
   http.setNotFoundHandler((_request, reply) => sendProblem(reply, refuse('not_found')));
   http.addHook('onRequest', setSecurityHeaders);
+  drainConnectionsOnClose(http, DRAIN_TIMEOUT_MS);
   registerRequestLog(http);
   registerJsonParser(http);
   // A multipart body is left unread, for its route's handler to stream.

@@ -9,6 +9,8 @@ export interface Reservation {
   /** A complete upload is about to free its memory, so it is never evicted. */
   markComplete: () => void;
   release: () => void;
+  /** Sets the function that frees the memory, on release or eviction. */
+  onRelease: (freeMemory: () => void) => void;
 }
 
 export interface MemoryBudget {
@@ -20,6 +22,7 @@ interface Holder {
   openedAtMs: number;
   isComplete: boolean;
   eviction: AbortController;
+  freeMemory?: () => void;
 }
 
 /**
@@ -35,6 +38,7 @@ export function createMemoryBudget(
 
   function releaseHolder(holder: Holder): void {
     if (holders.delete(holder)) totalByteCount -= holder.byteCount;
+    holder.freeMemory?.();
   }
 
   /** The largest slow transfer, or `requester` itself if none is larger. */
@@ -61,7 +65,7 @@ export function createMemoryBudget(
   return {
     openReservation: () => {
       const eviction = new AbortController();
-      const holder = { byteCount: 0, openedAtMs: getTimeMs(), isComplete: false, eviction };
+      const holder: Holder = { byteCount: 0, openedAtMs: getTimeMs(), isComplete: false, eviction };
       holders.add(holder);
       return {
         evictionSignal: eviction.signal,
@@ -70,6 +74,9 @@ export function createMemoryBudget(
           holder.isComplete = true;
         },
         release: () => releaseHolder(holder),
+        onRelease: (freeMemory) => {
+          holder.freeMemory = freeMemory;
+        },
       };
     },
   };

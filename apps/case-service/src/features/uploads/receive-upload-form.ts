@@ -5,6 +5,7 @@ import { endpoints } from '@voter/contract';
 import { MAX_FILE_BYTES } from '@voter/rules';
 import { refuseInvalidInput } from '../../infra/http/input';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
+import { createFileBuffer, type FileBuffer } from './file-buffer';
 import { refuseFile } from './file-refusal';
 import type { Reservation } from './memory-budget';
 import type { UploadForm } from './upload-file';
@@ -54,13 +55,13 @@ function collectParts(
 ): Promise<UploadForm | Refusal> {
   return new Promise((resolve) => {
     const fields = new Map<string, string>();
-    let fileChunks: Buffer[] | null = null;
+    let fileBuffer: FileBuffer | null = null;
     let bodyByteCount = 0;
 
     function settle(result: UploadForm | Refusal): void {
       clearTimeout(idleTimer);
       request.off('data', recordProgress).unpipe(parser);
-      fileChunks = null;
+      fileBuffer = null;
       resolve(result);
     }
 
@@ -80,8 +81,9 @@ function collectParts(
 
     parser.on('field', (name, value) => fields.set(name, value));
     parser.on('file', (_name, stream) => {
-      fileChunks = [];
-      stream.on('data', (chunk: Buffer) => fileChunks?.push(chunk));
+      fileBuffer = createFileBuffer();
+      reservation.onRelease(fileBuffer.freeMemory);
+      stream.on('data', (chunk: Buffer) => fileBuffer?.appendChunk(chunk));
       stream.on('limit', () => settle(refuseFile('too_large')));
       stream.on('error', refuseMalformed);
     });
@@ -89,16 +91,19 @@ function collectParts(
       settle(refuse('invalid', { errors: [{ path: 'file', code: 'too_many_files' }] })),
     );
     parser.on('error', refuseMalformed);
-    parser.on('finish', () => settle(parseForm(fields, fileChunks)));
+    parser.on('finish', () => settle(parseForm(fields, fileBuffer)));
     request.on('data', recordProgress).pipe(parser);
   });
 }
 
-function parseForm(fields: Map<string, string>, fileChunks: Buffer[] | null): UploadForm | Refusal {
+function parseForm(
+  fields: Map<string, string>,
+  fileBuffer: FileBuffer | null,
+): UploadForm | Refusal {
   const { data, error } = fieldsSchema.safeParse(Object.fromEntries(fields), { reportInput: true });
   if (error) return refuseInvalidInput(error);
-  if (!fileChunks) return refuse('invalid', { errors: [{ path: 'file', code: 'required' }] });
-  return { ...data, file: Buffer.concat(fileChunks) };
+  if (!fileBuffer) return refuse('invalid', { errors: [{ path: 'file', code: 'required' }] });
+  return { ...data, file: fileBuffer.getContent() };
 }
 
 /** Many clients report a broken connection, not the refusal, if it comes while they are sending. */

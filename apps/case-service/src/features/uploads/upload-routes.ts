@@ -6,7 +6,7 @@ import { createMemoryBudget } from './memory-budget';
 import { receiveUploadForm } from './receive-upload-form';
 import { uploadFile } from './upload-file';
 
-export const UPLOAD_BUDGET_BYTES = 96 * 1024 * 1024;
+export const UPLOAD_BUDGET_BYTES = 64 * 1024 * 1024;
 
 export function addUploadRoutes(router: Router, collaborators: Collaborators): void {
   const budget = createMemoryBudget(UPLOAD_BUDGET_BYTES);

@@ -1,10 +1,13 @@
 import { availableParallelism } from 'node:os';
-import { extname } from 'node:path';
 
 import { detectFileFormat, type DocumentKind } from '@voter/rules';
 import pLimit from 'p-limit';
 
-import { createProcessPool, type ProcessPoolOptions } from '../card-reading/process-pool';
+import {
+  createProcessPool,
+  resolveWorkerUrl,
+  type ProcessPoolOptions,
+} from '../workers/process-pool';
 import type { FileDefect, FileOutcome } from './file-outcome';
 import { rateImageCost } from './image-cost';
 import {
@@ -27,24 +30,27 @@ export interface FileProcessor {
  * Ordinary images are decoded on this process's thread pool. PDFs and very large images go to
  * child processes, where a hostile file can take neither the service's memory nor its threads.
  */
-export function createFileProcessor(logger: ProcessPoolOptions['logger']): FileProcessor {
+export function createFileProcessor(
+  logger: ProcessPoolOptions['logger'],
+  coreCount = availableParallelism(),
+): FileProcessor {
   // The workers are this file's siblings both in the source tree and in the production bundle.
-  const extension = extname(import.meta.url);
   const pdfPool = createProcessPool<Uint8Array, FileDefect | null>({
-    workerUrl: new URL(`pdf-worker${extension}`, import.meta.url),
+    workerUrl: resolveWorkerUrl('pdf-worker', import.meta.url),
     workerCount: 2,
     maxQueueLength: 200,
     timeoutMs: WORKER_TIMEOUT_MS,
     logger,
   });
   const largeImagePool = createProcessPool<ImageTask, FileOutcome>({
-    workerUrl: new URL(`large-image-worker${extension}`, import.meta.url),
+    workerUrl: resolveWorkerUrl('large-image-worker', import.meta.url),
     workerCount: 1,
     maxQueueLength: 12,
     timeoutMs: WORKER_TIMEOUT_MS,
     logger,
   });
-  const limitImageWork = pLimit(Math.min(availableParallelism(), MAX_CONCURRENT_IMAGE_COUNT));
+  // The extra image keeps the cores busy while the event loop handles another one's result.
+  const limitImageWork = pLimit(Math.min(coreCount + 1, MAX_CONCURRENT_IMAGE_COUNT));
 
   async function processPdf(content: Uint8Array): Promise<FileOutcome> {
     const outcome = await pdfPool.runTask(content);

@@ -4,8 +4,9 @@ import sharp from 'sharp';
 // Under a quarter of the stored size, so that the JPEG decoder does most of the shrinking.
 const THUMBNAIL_SIDE_PIXELS = 480;
 const LEVEL_COUNT = 256;
+const ROW_STEP = 3;
 // Peaks ignore this many pixels, such as specks of dust and sensor noise.
-const OUTLIER_PIXEL_COUNT = 40;
+const OUTLIER_PIXEL_COUNT = 12;
 // In thumbnail pixels: wide enough to span a blurred edge.
 const EDGE_WIDTH_PIXELS = 4;
 
@@ -18,20 +19,22 @@ interface GrayImage {
   width: number;
 }
 
+interface Peaks {
+  brightness: number;
+  adjacentContrast: number;
+  edgeContrast: number;
+}
+
 /** Gives at most one warning, because darkness also hides edges and ink. */
 export async function findPhotoWarnings(
   content: Buffer,
   isSignature: boolean,
 ): Promise<PhotoWarningCode[]> {
-  const thumbnail = await createThumbnail(content);
-  if (measurePeakBrightness(thumbnail) < MIN_PEAK_BRIGHTNESS) return ['dark'];
-
-  const edgeContrast = measurePeakContrast(thumbnail, EDGE_WIDTH_PIXELS);
-  if (edgeContrast < MIN_EDGE_CONTRAST) return [isSignature ? 'blank' : 'blurred'];
-
+  const peaks = measurePeaks(await createThumbnail(content));
+  if (peaks.brightness < MIN_PEAK_BRIGHTNESS) return ['dark'];
+  if (peaks.edgeContrast < MIN_EDGE_CONTRAST) return [isSignature ? 'blank' : 'blurred'];
   // A sharp edge makes most of its change between two adjacent pixels.
-  const sharpness = measurePeakContrast(thumbnail, 1) / edgeContrast;
-  return sharpness < MIN_SHARPNESS ? ['blurred'] : [];
+  return peaks.adjacentContrast / peaks.edgeContrast < MIN_SHARPNESS ? ['blurred'] : [];
 }
 
 async function createThumbnail(content: Buffer): Promise<GrayImage> {
@@ -47,24 +50,27 @@ async function createThumbnail(content: Buffer): Promise<GrayImage> {
   return { pixels: data, width: info.width };
 }
 
-function measurePeakBrightness({ pixels }: GrayImage): number {
-  const histogram = new Uint32Array(LEVEL_COUNT);
-  for (let index = 0; index < pixels.length; index++) countLevel(histogram, pixels[index] ?? 0);
-  return findPeakLevel(histogram);
-}
-
-/** The largest difference between pixels that are `distance` apart in a row or a column. */
-function measurePeakContrast({ pixels, width }: GrayImage, distance: number): number {
-  const histogram = new Uint32Array(LEVEL_COUNT);
-  const verticalOffset = distance * width;
-  for (let rowStart = 0; rowStart + verticalOffset < pixels.length; rowStart += width) {
-    for (let index = rowStart; index < rowStart + width - distance; index++) {
+/** Contrast is the difference between two pixels in one row or one column. */
+function measurePeaks({ pixels, width }: GrayImage): Peaks {
+  const brightness = new Uint32Array(LEVEL_COUNT);
+  const adjacentContrast = new Uint32Array(LEVEL_COUNT);
+  const edgeContrast = new Uint32Array(LEVEL_COUNT);
+  const edgeOffset = EDGE_WIDTH_PIXELS * width;
+  for (let rowStart = 0; rowStart + edgeOffset < pixels.length; rowStart += ROW_STEP * width) {
+    for (let index = rowStart; index < rowStart + width - EDGE_WIDTH_PIXELS; index++) {
       const level = pixels[index] ?? 0;
-      countLevel(histogram, Math.abs(level - (pixels[index + distance] ?? 0)));
-      countLevel(histogram, Math.abs(level - (pixels[index + verticalOffset] ?? 0)));
+      countLevel(brightness, level);
+      countLevel(adjacentContrast, Math.abs(level - (pixels[index + 1] ?? 0)));
+      countLevel(adjacentContrast, Math.abs(level - (pixels[index + width] ?? 0)));
+      countLevel(edgeContrast, Math.abs(level - (pixels[index + EDGE_WIDTH_PIXELS] ?? 0)));
+      countLevel(edgeContrast, Math.abs(level - (pixels[index + edgeOffset] ?? 0)));
     }
   }
-  return findPeakLevel(histogram);
+  return {
+    brightness: findPeakLevel(brightness),
+    adjacentContrast: findPeakLevel(adjacentContrast),
+    edgeContrast: findPeakLevel(edgeContrast),
+  };
 }
 
 function countLevel(histogram: Uint32Array, level: number): void {

@@ -1,8 +1,10 @@
-import { extname } from 'node:path';
-
 import type { Locality } from '@voter/contract';
 
-import { createProcessPool, type ProcessPoolOptions } from '../card-reading/process-pool';
+import {
+  createProcessPool,
+  resolveWorkerUrl,
+  type ProcessPoolOptions,
+} from '../workers/process-pool';
 import type { Coordinates } from './geocoder-worker';
 
 export interface Geocoder {
@@ -14,7 +16,7 @@ export interface Geocoder {
 /** Loading the city list would stall the event loop, so it lives in a process started on demand. */
 export function createGeocoder(logger: ProcessPoolOptions['logger']): Geocoder {
   const pool = createProcessPool<Coordinates, Locality>({
-    workerUrl: new URL(`geocoder-worker${extname(import.meta.url)}`, import.meta.url),
+    workerUrl: resolveWorkerUrl('geocoder-worker', import.meta.url),
     workerCount: 1,
     maxQueueLength: 500,
     timeoutMs: 60_000,

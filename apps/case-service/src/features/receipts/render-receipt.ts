@@ -14,7 +14,7 @@ import {
 } from './receipt-layout';
 import { receiptTexts } from './receipt-texts';
 
-interface Receipt {
+export interface Receipt {
   request: StoredRequest;
   election: Election;
   locale: Locale;

@@ -1,0 +1,1 @@
+export { renderReceipt as default } from './render-receipt';

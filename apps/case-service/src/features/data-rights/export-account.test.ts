@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { storeCardReading } from '../../../../../test/support/card-reading';
 import { createClaimedCase } from '../../../../../test/support/cases';
 import { useTestService } from '../../../../../test/support/service';
+import { signInWithCode } from '../../../../../test/support/sign-in';
 
 const service = useTestService();
 let claimed, stranger, replacementId, draftFileId, exported;
@@ -69,4 +70,14 @@ test('it reveals no internal note, reviewer or other applicant', () => {
   expect(text).not.toContain('For staff only');
   expect(text).not.toContain(claimed.reviewer.staffId);
   expect(text).not.toContain(stranger.request.id);
+});
+
+test('it lists a session once, however often its token was refreshed', async () => {
+  const { tokens, refreshTokens } = await signInWithCode(service);
+  await refreshTokens(tokens);
+  const headers = { authorization: `Bearer ${tokens.access_token}` };
+  expect((await service.call('GET /account/export', { headers })).body.signIn).toEqual({
+    hasPassword: false,
+    sessions: [{ expiresAt: expect.any(String) }],
+  });
 });

@@ -10,7 +10,7 @@ interface Secrets {
   passwordHash: string | null;
 }
 
-export interface StaffCredentials extends Secrets {
+interface StaffCredentials extends Secrets {
   staffId: string;
   isDisabled: boolean;
   locale: Locale;

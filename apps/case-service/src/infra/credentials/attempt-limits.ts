@@ -4,14 +4,14 @@ import type { Storage } from '../storage';
 import { returnToken, takeToken, type Bucket } from './attempt-limit-store';
 
 /** Unsuccessful attempts an hour. Successes are refunded, so a shared IP address is not a problem. */
-export const attemptLimits = {
+const attemptLimits = {
   'code-mail': { perEmail: 10, perNetwork: 1000 },
   'code-guess': { perEmail: 20, perNetwork: 1000 },
   'password-guess': { perEmail: 10, perNetwork: 1000 },
   'staff-guess': { perEmail: 10, perNetwork: 1000 },
 } as const;
 
-export interface LimitedAttempt {
+interface LimitedAttempt {
   kind: keyof typeof attemptLimits;
   email: string;
   ip: string;

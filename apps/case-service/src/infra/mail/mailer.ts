@@ -5,7 +5,7 @@ export interface MailContent {
 }
 
 /** `refused` is permanent for this message; `unavailable` may succeed on a retry. */
-export type MailResult = 'sent' | 'refused' | 'unavailable';
+type MailResult = 'sent' | 'refused' | 'unavailable';
 
 export interface Mailer {
   /** Resolves to `sent` once the mail server has accepted the message. Never rejects. */

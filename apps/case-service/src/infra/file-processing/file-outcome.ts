@@ -13,7 +13,7 @@ export type FileDefect =
   | 'damaged'
   | 'password_protected';
 
-export interface AcceptedFile {
+interface AcceptedFile {
   format: FileFormat;
   content: Uint8Array;
   warnings: PhotoWarningCode[];

@@ -23,11 +23,10 @@ function createMemoryStorage() {
   return storage;
 }
 
-/** A device that keeps everything in memory and grants no permission. */
+/** A device that keeps everything in memory. `overrides` supplies whatever reaches the service. */
 export function createTestDevice(overrides: Partial<Device> = {}) {
   const mutexes = {};
   return {
-    serviceUrl: '',
     languages: ['es'],
     createId: randomUUID,
     storage: createMemoryStorage(),
@@ -36,15 +35,8 @@ export function createTestDevice(overrides: Partial<Device> = {}) {
       pickFile: async () => fail('camera_denied'),
       recoverPhoto: async () => fail('cancelled'),
     },
-    convertImage: async (bytes) => ({ bytes, format: 'jpeg' }),
-    uploadFile: () => Promise.reject(new Error('The test device has no upload transport')),
+    convertImage: async (bytes) => ({ bytes, format: 'png' }),
     sharing: { shareFile: async () => undefined, removeTemporaryFiles: doNothing },
-    signInBrowser: {
-      clientId: 'voter-phone',
-      redirectUri: 'registrovoto://sign-in',
-      createRequest: async (url) => ({ url, state: 'test-state', codeVerifier: 'test-verifier' }),
-      openPage: async () => 'registrovoto://sign-in?code=test-code&state=test-state',
-    },
     links: {
       hasAddressBar: false,
       getInitialUrl: async () => null,

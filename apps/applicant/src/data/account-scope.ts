@@ -5,7 +5,7 @@ import type { DeviceScope } from './device-scope';
 import type { SnapshotStore } from './queries/snapshot';
 import { createSessionClient } from './session/session-client';
 import { openSealedStore, type ReadonlyStore, type SealedStore } from './storage/sealed-store';
-import { getCacheKey, getWorkKey } from './storage/storage-keys';
+import { getCacheKey, getWorkKey, removeOtherCaches } from './storage/storage-keys';
 import { emptyWork, type UnsentWork } from './work/unsent-work';
 
 interface UploadQueueStatus {
@@ -36,6 +36,8 @@ export async function followAccountScope(
   async function switchScope(userId: string | null): Promise<void> {
     currentScope.getState()?.close();
     currentScope.setState(null);
+    // Also runs at each start, so a failed or interrupted removal is repeated.
+    removeOtherCaches(deviceScope.device, userId).catch(() => undefined);
     if (!userId) return;
 
     const scope = await openAccountScope(deviceScope, userId);

@@ -12,22 +12,29 @@ export interface DataLayer {
   accountScope: ReadonlyStore<AccountScope | null>;
 }
 
+// Android can recreate the app's view while JavaScript keeps running. A second data layer would
+// handle every link again, and redeeming an authorization code twice ends the session.
+const dataLayers = new WeakMap<Device, Promise<DataLayer>>();
+
 /** Opens the stores, and takes up whatever started or interrupted the app. Waits for no network. */
 export async function startDataLayer(device: Device): Promise<DataLayer> {
-  const [deviceScope] = await Promise.all([
-    openDeviceScope(device),
-    device.startup.loadHeadingFont(),
-  ]);
-  const accountScope = await followAccountScope(deviceScope);
+  const opening = dataLayers.get(device) ?? openDataLayer(device);
+  dataLayers.set(device, opening);
+  const [dataLayer] = await Promise.all([opening, device.startup.loadHeadingFont()]);
 
-  await recoverCapture(accountScope.getState());
+  await recoverCapture(dataLayer.accountScope.getState());
   device.sharing.removeTemporaryFiles();
 
   const initialUrl = await device.links.getInitialUrl();
-  if (initialUrl) handleUrl(deviceScope, initialUrl);
+  if (initialUrl) handleUrl(dataLayer.deviceScope, initialUrl);
+  return dataLayer;
+}
+
+async function openDataLayer(device: Device): Promise<DataLayer> {
+  const deviceScope = await openDeviceScope(device);
+  const accountScope = await followAccountScope(deviceScope);
   device.links.onUrl((url) => handleUrl(deviceScope, url));
   device.push?.onTap((data) => handleTap(deviceScope, data));
-
   return { deviceScope, accountScope };
 }
 

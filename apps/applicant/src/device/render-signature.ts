@@ -7,7 +7,7 @@ interface Point {
 }
 
 /** Strokes in the coordinates of a pad of `width` by `height`. */
-export interface SignatureDrawing {
+interface SignatureDrawing {
   width: number;
   height: number;
   strokes: readonly (readonly Point[])[];

@@ -13,6 +13,17 @@ export function createSnapshot<Value>(value: Value): Snapshot<Value> {
   return { value, receivedAt: Date.now() };
 }
 
+/** Keeps a tab with an outdated answer from replacing what another tab has stored since. */
+export function selectNewer<Value>(
+  stored: Partial<Snapshot<Value>>,
+  fetched: Snapshot<Value>,
+  deviceTime: number,
+): Partial<Snapshot<Value>> {
+  const { receivedAt = 0 } = stored;
+  // A time in the future dates from before the clock was set back.
+  return receivedAt > fetched.receivedAt && receivedAt <= deviceTime ? stored : fetched;
+}
+
 /** What to add to the device's clock to get the service's. */
 export function getClockOffsetMs(election: Partial<Snapshot<{ serverTime: string }>>): number {
   const { value, receivedAt } = election;

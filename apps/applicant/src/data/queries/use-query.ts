@@ -3,7 +3,13 @@ import { useCallback, useEffect } from 'react';
 import useSWR from 'swr';
 import { useStore } from 'zustand';
 import { useDeviceScope } from '../scope-context';
-import { createSnapshot, getClockOffsetMs, type Snapshot, type SnapshotStore } from './snapshot';
+import {
+  createSnapshot,
+  getClockOffsetMs,
+  selectNewer,
+  type Snapshot,
+  type SnapshotStore,
+} from './snapshot';
 
 export interface Query<Value> {
   /** The last known value, which stays through a failure and a restart. */
@@ -26,7 +32,8 @@ export function useQuery<Value>(
   );
 
   useEffect(() => {
-    if (data) store.update(() => data);
+    const deviceTime = Date.now();
+    if (data) store.update((stored) => selectNewer(stored, data, deviceTime));
   }, [store, data]);
 
   const { value, receivedAt } = data ?? store.getState();

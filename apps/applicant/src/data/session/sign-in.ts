@@ -1,7 +1,6 @@
 import { isTransient } from '@voter/client';
 import { jwtDecode } from 'jwt-decode';
 import { patchDeviceState, type DeviceScope, type SignInState } from '../device-scope';
-import { CACHE_PREFIX, getCacheKey, removeKeys } from '../storage/storage-keys';
 import { createTokens, reduceSession } from './session';
 import { getLocale } from './use-locale';
 
@@ -66,9 +65,5 @@ async function redeemCode(
   scope.isContinuingWithDraft.setState(false);
   patchDeviceState(scope, { unsentLocale: getLocale(scope) });
   session.update((state) => reduceSession(state, { type: 'signed_in', userId, tokens }));
-
-  // A previous user whose session expired never signed out.
-  const ownPrefix = getCacheKey(userId, '');
-  void removeKeys(device, (key) => key.startsWith(CACHE_PREFIX) && !key.startsWith(ownPrefix));
   return 'idle';
 }

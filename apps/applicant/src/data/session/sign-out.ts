@@ -1,7 +1,7 @@
 import { createClient } from '@voter/client';
 import type { AccountScope } from '../account-scope';
 import { initialDeviceState } from '../device-scope';
-import { CACHE_PREFIX, WORK_PREFIX, getWorkKey, removeKeys } from '../storage/storage-keys';
+import { removeAllWork, removeWork } from '../storage/storage-keys';
 import { createTokens, getFreshAccessToken, reduceSession, type Tokens } from './session';
 
 /** Finishes on the device without waiting for the service, so it also works offline. */
@@ -23,8 +23,7 @@ export async function signOut(scope: AccountScope, keepDraft: boolean): Promise<
     });
   }
 
-  const prefixes = keepDraft ? [CACHE_PREFIX] : [CACHE_PREFIX, getWorkKey(scope.userId, '')];
-  await removeKeys(device, (key) => prefixes.some((prefix) => key.startsWith(prefix)));
+  if (!keepDraft) await removeWork(device, scope.userId);
   await session.sync();
   device.sharing.removeTemporaryFiles();
 }
@@ -32,7 +31,7 @@ export async function signOut(scope: AccountScope, keepDraft: boolean): Promise<
 /** Also removes the drafts that other users kept on this device. */
 export async function deleteLocalData(scope: AccountScope): Promise<void> {
   await signOut(scope, false);
-  await removeKeys(scope.device, (key) => key.startsWith(WORK_PREFIX));
+  await removeAllWork(scope.device);
 }
 
 /** Best effort: the service also expires unused sessions and uploads by itself. */

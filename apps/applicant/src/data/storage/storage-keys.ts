@@ -1,20 +1,33 @@
 import type { Device } from '../../device/device';
 
-/** Holds copies of what the service knows. Removed at sign-out. */
-export const CACHE_PREFIX = 'cache.';
+/** Holds copies of what the service knows. Kept only for the session's user. */
+const CACHE_PREFIX = 'cache.';
 /** Holds what the service has not received. Removed only when the person chooses. */
-export const WORK_PREFIX = 'work.';
+const WORK_PREFIX = 'work.';
 
 export function getCacheKey(userId: string, name: string): string {
   return `${CACHE_PREFIX}${userId}.${name}`;
 }
 
-/** With an empty `name`, gives the prefix of all of the user's work. */
 export function getWorkKey(userId: string, name: string): string {
   return `${WORK_PREFIX}${userId}.${name}`;
 }
 
-export async function removeKeys(
+export function removeOtherCaches(device: Device, userId: string | null): Promise<void> {
+  const isOwn = (key: string): boolean =>
+    userId !== null && key.startsWith(getCacheKey(userId, ''));
+  return removeKeys(device, (key) => key.startsWith(CACHE_PREFIX) && !isOwn(key));
+}
+
+export function removeWork(device: Device, userId: string): Promise<void> {
+  return removeKeys(device, (key) => key.startsWith(getWorkKey(userId, '')));
+}
+
+export function removeAllWork(device: Device): Promise<void> {
+  return removeKeys(device, (key) => key.startsWith(WORK_PREFIX));
+}
+
+async function removeKeys(
   { storage, runExclusive }: Device,
   isMatch: (key: string) => boolean,
 ): Promise<void> {

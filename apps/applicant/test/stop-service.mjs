@@ -1,0 +1,3 @@
+export default function stopService() {
+  return globalThis.phoneStack.stop();
+}

@@ -1,9 +1,11 @@
 import type { Election } from '@voter/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDevice } from '../data';
 import { getCountryName } from '../locales/country-names';
 import { useLanguage } from '../locales/use-language';
+import { Button } from '../ui/button';
 import { ActionRow } from '../ui/list-rows';
 import { RuledList } from '../ui/ruled-list';
 
@@ -19,16 +21,17 @@ export function OfficialLinks({ election, names = linkNames }: OfficialLinksProp
   const { links } = useDevice();
   const urls = { ...election.authority.links, privacyNotice: election.privacyNotice.url };
   return (
-    <RuledList>
+    <View>
       {names.map((name) => (
-        <ActionRow
+        <Button
           key={name}
           label={t(`channels.${name}`)}
-          trailingIcon="external"
+          variant="link"
+          icon="external"
           onPress={() => links.openUrl(urls[name])}
         />
       ))}
-    </RuledList>
+    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useElection, useIsOnline, type Query } from '../data';
 import { useLanguage } from '../locales/use-language';
+import { Button } from '../ui/button';
 import { LoadingState } from '../ui/loading-state';
 import { Notice } from '../ui/notice';
 import { FailureNotice } from './failure-notice';
@@ -26,6 +27,20 @@ export function ElectionPlaceholder(): ReactNode {
   if (query.failure?.code !== 'not_found') return <QueryPlaceholder query={query} />;
   return (
     <FailureNotice code="no_election" isRetrying={query.isRefreshing} onRetry={query.refresh} />
+  );
+}
+
+/** Browsers have no pull to refresh, and not everyone can make the gesture. */
+export function RefreshButton({ query }: QueryStateProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="link"
+      icon="retry"
+      label={t('refresh')}
+      isBusy={query.isRefreshing}
+      onPress={query.refresh}
+    />
   );
 }
 

@@ -24,6 +24,8 @@ export const sectionPaths: Record<keyof RequestFields, FieldPath[]> = {
   ],
 };
 
+export const orderedPaths = Object.values(sectionPaths).flat();
+
 export const codePaths: readonly FieldPath[] = [
   'card.voterKey',
   'card.cic',

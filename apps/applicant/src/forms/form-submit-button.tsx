@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { get, useFormContext, useFormState } from 'react-hook-form';
 import type { DraftFields } from '../data';
 import { GuardedButton } from '../ui/guarded-button';
-import { sectionPaths } from './field-paths';
+import { orderedPaths } from './field-paths';
 import { useFieldLabels } from './use-field-labels';
 import { useFormValue } from './use-form-value';
-
-const orderedPaths = Object.values(sectionPaths).flat();
 
 interface FormSubmitButtonProps {
   label: string;

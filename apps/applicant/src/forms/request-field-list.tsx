@@ -1,15 +1,10 @@
-import {
-  isOneOf,
-  readableFields,
-  splitFieldPath,
-  type FieldPath,
-  type ReadableField,
-} from '@voter/rules';
+import { isOneOf, splitFieldPath, type FieldPath, type ReadableField } from '@voter/rules';
 import type { ComponentType, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DraftFields } from '../data';
+import { diagramFields } from '../ui/drawings/card-diagram';
 import { Column } from '../ui/layout';
 import { isAskedInCountry, isOptionalInCountry } from './field-paths';
 import { BirthDateField } from './fields/birth-date-field';
@@ -80,7 +75,7 @@ export function RequestFieldList({ paths, unsureFields = [] }: RequestFieldListP
                 nextPath && !choiceComponents[nextPath] ? () => setFocus(nextPath) : undefined
               }
             />
-            {isOneOf(readableFields, name) && <CardLocationHelp field={name} label={label} />}
+            {isOneOf(diagramFields, name) && <CardLocationHelp field={name} label={label} />}
           </View>
         );
       })}

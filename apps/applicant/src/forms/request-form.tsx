@@ -3,7 +3,8 @@ import { fieldPaths, type FieldError, type RequestFields } from '@voter/rules';
 import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, get, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { custom, superRefine } from 'zod/mini';
+// Metro cannot drop the 60 locales that `zod` and `zod/mini` export; this entry has only one.
+import { custom } from 'zod/v3';
 import { tidyDraftFields, type DraftFieldPath, type DraftFields } from '../data';
 
 const inputPaths = [...fieldPaths, 'person.phoneCountry'] as const;
@@ -28,14 +29,12 @@ export function RequestForm({
 }: RequestFormProps): ReactNode {
   const { t } = useTranslation('fields');
   const resolver = useMemo(() => {
-    const schema = custom<DraftFields>().check(
-      superRefine((values, context) => {
-        for (const { path, code, count = 0 } of findErrors(tidyDraftFields(values))) {
-          const message = t(`errors.${code}`, { count });
-          context.addIssue({ code: 'custom', path: path.split('.'), message });
-        }
-      }),
-    );
+    const schema = custom<DraftFields>().superRefine((values, context) => {
+      for (const { path, code, count = 0 } of findErrors(tidyDraftFields(values))) {
+        const message = t(`errors.${code}`, { count });
+        context.addIssue({ code: 'custom', path: path.split('.'), message });
+      }
+    });
     return standardSchemaResolver(schema);
   }, [findErrors, t]);
   const form = useForm({ defaultValues: fields, mode: 'onChange', resolver });

@@ -27,7 +27,7 @@ export const common = defineMessages({
     channels: {
       title: 'Información oficial',
       requirements: 'Requisitos y trámites',
-      cardStatus: 'Consultar si mi credencial está vigente',
+      cardStatus: 'Consultar mi vigencia',
       privacyNotice: 'Aviso de privacidad integral',
       call: 'Llamar al {{number}}',
       callFrom: 'Ayuda desde {{country}}',

@@ -1,6 +1,6 @@
 import { countryCodes, foldText, type Locale } from '@voter/rules';
-import english from 'i18n-iso-countries/langs/en.json';
-import spanish from 'i18n-iso-countries/langs/es.json';
+import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
+import spanish from 'i18n-iso-countries/langs/es.json' with { type: 'json' };
 
 type CountryNames = Record<string, string | string[]>;
 

@@ -68,14 +68,14 @@ export const documents = defineMessages({
       },
     },
     pad: {
-      title: 'Firme como en su credencial',
-      introduction: 'Debe firmar usted, nunca quien le ayuda.',
+      title: 'Su firma',
+      introduction: 'Igual que en su credencial. Firme usted, nunca quien le ayuda.',
       area: 'Recuadro para firmar',
       prompt: 'Firme aquí con el dedo o el ratón',
       clear: 'Borrar y repetir',
       confirm: 'Usar esta firma',
-      missing:
-        'Falta su firma completa. También puede cerrar y fotografiar su firma o su huella en papel blanco.',
+      missing: 'Falta su firma completa.',
+      alternative: 'Si prefiere, cierre y fotografíe su firma o su huella en papel blanco.',
       show: { front: 'Ver el frente', back: 'Mi firma está en el reverso' },
     },
   },
@@ -140,14 +140,15 @@ export const documents = defineMessages({
       },
     },
     pad: {
-      title: 'Sign as on your card',
-      introduction: 'You must sign it yourself, never a helper.',
+      title: 'Your signature',
+      introduction: 'The same as on your card. It must be yours, never a helper’s.',
       area: 'Signature box',
       prompt: 'Sign here with a finger or the mouse',
       clear: 'Clear and start again',
       confirm: 'Use this signature',
-      missing:
-        'Your whole signature is still needed. You can also close this and photograph your signature or fingerprint on white paper.',
+      missing: 'Your whole signature is still needed.',
+      alternative:
+        'You can also close this and photograph your signature or fingerprint on white paper.',
       show: { front: 'Show the front', back: 'My signature is on the back' },
     },
   },

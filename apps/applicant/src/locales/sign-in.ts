@@ -3,8 +3,11 @@ import { defineMessages } from './define-messages';
 export const signIn = defineMessages({
   es: {
     title: 'Inicie sesión',
-    explanation:
-      'Le enviaremos un código de 6 números a su correo. Si es su primera vez, con él se crea su cuenta. También puede usar su contraseña.',
+    introduction: 'Solo necesita su correo. Si es su primera vez, así se crea su cuenta.',
+    steps: {
+      email: { title: 'Escriba su correo', description: 'Le enviaremos un código de 6 números.' },
+      code: { title: 'Escriba el código', description: 'O su contraseña, si ya tiene una.' },
+    },
     scamWarning: 'No comparta su código. Nunca se lo pediremos por llamada ni por mensaje.',
     action: 'Iniciar sesión con mi correo',
     continueWithDraft: 'Seguir con mi borrador',
@@ -23,8 +26,11 @@ export const signIn = defineMessages({
   },
   en: {
     title: 'Sign in',
-    explanation:
-      'We will send a 6-digit code to your e-mail. If this is your first time, it creates your account. You can also use your password.',
+    introduction: 'All you need is your e-mail. The first time, this creates your account.',
+    steps: {
+      email: { title: 'Enter your e-mail', description: 'We will send you a 6-digit code.' },
+      code: { title: 'Enter the code', description: 'Or your password, if you have one.' },
+    },
     scamWarning: 'Keep your code to yourself. We will never ask for it by phone or message.',
     action: 'Sign in with e-mail',
     continueWithDraft: 'Continue with my draft',

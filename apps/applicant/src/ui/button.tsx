@@ -24,8 +24,6 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses, but keeps the focus. */
   isBusy?: boolean;
   isExpanded?: boolean;
-  /** Shares the width of the parent `Row`. */
-  grows?: boolean;
 }
 
 export function Button({
@@ -37,7 +35,6 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   isExpanded,
-  grows = false,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -45,17 +42,13 @@ export function Button({
   const color = isDisabled ? 'mutedText' : labelColors[variant];
   return (
     <Tappable
+      role={icon === 'external' ? 'link' : 'button'}
       aria-label={subject ? `${label}: ${subject}` : label}
       aria-busy={isBusy}
       aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => void onPress()}
-      style={[
-        !isLink && styles.box,
-        styles[variant],
-        isDisabled && !isLink && styles.disabled,
-        grows && styles.growing,
-      ]}
+      style={[!isLink && styles.box, styles[variant], isDisabled && !isLink && styles.disabled]}
       pressedStyle={color === 'onAccent' ? styles.dimmed : styles.tinted}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -82,11 +75,10 @@ const useStyles = createStyles((colors) => ({
     borderWidth: sizes.border,
   },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },
-  secondary: { borderColor: colors.accent, minHeight: sizes.target },
+  secondary: { borderColor: colors.accent },
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },
   link: { alignSelf: 'flex-start', gap: spacing.sm },
   disabled: { backgroundColor: colors.surface, borderColor: colors.divider },
-  growing: { flexGrow: 1 },
   dimmed: { opacity: 0.8 },
   tinted: { backgroundColor: colors.accentSurface },
   underlined: { textDecorationLine: 'underline' },

@@ -23,14 +23,23 @@ export function Column({ gap = 'lg', align, fills, style, ...props }: LayoutProp
 
 interface RowProps extends LayoutProps {
   wraps?: boolean;
+  /** Pushes the first and the last child to the edges. */
+  spreads?: boolean;
 }
 
-export function Row({ gap = 'md', align = 'center', wraps, style, ...props }: RowProps): ReactNode {
+export function Row({
+  gap = 'md',
+  align = 'center',
+  wraps,
+  spreads,
+  style,
+  ...props
+}: RowProps): ReactNode {
   return (
     <Column
       gap={gap}
       align={align}
-      style={[styles.row, wraps && styles.wrapping, style]}
+      style={[styles.row, wraps && styles.wrapping, spreads && styles.spreading, style]}
       {...props}
     />
   );
@@ -62,5 +71,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   links: { columnGap: spacing.xl },
   mediaText: { flexGrow: 1, flexShrink: 1 },
+  spreading: { justifyContent: 'space-between', rowGap: 0 },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -14,7 +14,7 @@ interface SummaryRowProps extends PropsWithChildren {
 
 export function SummaryRow({ label, value, isCode, children }: SummaryRowProps): ReactNode {
   return (
-    <Column gap="xs" style={styles.row}>
+    <Column style={styles.summary}>
       <Text variant="hint">{label}</Text>
       <Text variant={isCode ? 'code' : 'body'}>{value}</Text>
       {children}
@@ -46,7 +46,6 @@ interface ActionRowProps {
   label: string;
   description?: string;
   icon?: IconName;
-  /** `external` also gives the row the link role. */
   trailingIcon?: IconName | null;
   onPress: () => unknown;
 }
@@ -59,11 +58,7 @@ export function ActionRow({
   onPress,
 }: ActionRowProps): ReactNode {
   return (
-    <Tappable
-      role={trailingIcon === 'external' ? 'link' : 'button'}
-      onPress={() => void onPress()}
-      style={[styles.row, styles.action]}
-    >
+    <Tappable onPress={() => void onPress()} style={[styles.row, styles.action]}>
       {icon && <Icon name={icon} color="accent" />}
       <Column gap="xs" fills>
         <Text>{label}</Text>
@@ -76,6 +71,7 @@ export function ActionRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
+  summary: { gap: 2, paddingVertical: spacing.sm },
   numeral: { minWidth: spacing.xl, marginTop: -spacing.xs },
   action: { gap: spacing.md, minHeight: sizes.control },
 });

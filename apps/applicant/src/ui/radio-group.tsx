@@ -67,6 +67,7 @@ interface RadioProps {
 function Radio({ option, isSelected, onSelect }: RadioProps): ReactNode {
   const styles = useStyles();
   const { label, description, detail, isDisabled } = option;
+  const textColor = isDisabled ? 'mutedText' : 'text';
   return (
     <Tappable
       role="radio"
@@ -82,10 +83,14 @@ function Radio({ option, isSelected, onSelect }: RadioProps): ReactNode {
         {isSelected && <View style={styles.dot} />}
       </View>
       <Column gap="xs" fills>
-        <Text variant={description ? 'label' : 'body'} color={isDisabled ? 'mutedText' : 'text'}>
+        <Text variant={description ? 'label' : 'body'} color={textColor}>
           {label}
         </Text>
-        {description ? <Text variant="hint">{description}</Text> : null}
+        {description ? (
+          <Text variant="hint" color={textColor}>
+            {description}
+          </Text>
+        ) : null}
         {detail}
       </Column>
     </Tappable>

@@ -1,7 +1,8 @@
 import { useId, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { createStyles, sizes } from './theme';
+import { createStyles, sizes, spacing } from './theme';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
@@ -13,24 +14,20 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
   const styles = useStyles();
   const titleId = useId();
   return (
-    <Column gap="xs" role="group" aria-labelledby={titleId} style={styles.section}>
-      <Row wraps style={styles.header}>
-        <Text id={titleId} variant="heading" headingLevel={2}>
+    <View role="group" aria-labelledby={titleId} style={styles.section}>
+      <Row wraps spreads style={styles.header}>
+        <Text id={titleId} variant="heading" headingLevel={2} style={styles.title}>
           {title}
         </Text>
-        {action}
+        {action ? <View>{action}</View> : null}
       </Row>
       <Column>{children}</Column>
-    </Column>
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   section: { borderTopWidth: sizes.border, borderColor: colors.text },
-  header: {
-    minHeight: sizes.control,
-    justifyContent: 'space-between',
-    alignContent: 'center',
-    rowGap: 0,
-  },
+  header: { paddingTop: spacing.xs },
+  title: { paddingVertical: spacing.md },
 }));

@@ -1,5 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { wrappingInputProps } from '../device/text-input';
 import { Field, getDescriptionProps, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -38,7 +39,6 @@ export function Input({
         styles.box,
         styles.input,
         font,
-        props.multiline && styles.multiline,
         isInvalid && styles.invalid,
         isFocused && focusStyles.outline,
         style,
@@ -59,6 +59,8 @@ export function Input({
 interface TextFieldProps extends FieldProps, InputProps {
   /** A control in front of the input, such as a calling code. */
   prefix?: ReactNode;
+  /** Keeps a long single line wholly visible. */
+  wraps?: boolean;
 }
 
 export function TextField({
@@ -67,6 +69,7 @@ export function TextField({
   error,
   warning,
   prefix,
+  wraps = false,
   style,
   ...props
 }: TextFieldProps): ReactNode {
@@ -80,7 +83,13 @@ export function TextField({
         <Input
           aria-label={label}
           isInvalid={Boolean(error)}
-          style={[styles.filling, style]}
+          {...(wraps && wrappingInputProps)}
+          style={[
+            styles.filling,
+            props.multiline && styles.multiline,
+            wraps && [styles.wrapping, wrappingInputProps.style],
+            style,
+          ]}
           {...getDescriptionProps(id, field)}
           {...props}
         />
@@ -136,6 +145,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  wrapping: { paddingVertical: spacing.lg },
   select: { justifyContent: 'space-between', gap: spacing.sm },
   invalid: { borderColor: colors.danger },
 }));

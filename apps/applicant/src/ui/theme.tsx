@@ -88,7 +88,7 @@ export const typography = {
   caption: defineType(16, 22, 2.5, bold),
   code: defineType(20, 26, 2, monospace),
   folio: defineType(32, 40, 1.1, { ...monospace, ...bold }),
-  masthead: defineType(17, 20, 1.1, serif),
+  masthead: defineType(16, 20, 1.2, serif),
   mastheadAction: defineType(16, 20, 1.2, bold),
 };
 export type TextVariant = keyof typeof typography;

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatInstant, getWindowState, wording, type Modality } from '@voter/rules';
+import { MINUTE_MS, formatInstant, getWindowState, wording, type Modality } from '@voter/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftActions, useDraftValue, useElection, useNow } from '../../data';
+import { formatDay } from '../../locales/format-day';
 import { useLanguage } from '../../locales/use-language';
 import { getResumeRoute } from '../../navigation/wizard-routes';
 import type { Navigation } from '../../navigation/routes';
@@ -21,7 +22,11 @@ export function DraftSummary(): ReactNode {
   const modality = useDraftValue((draft) => draft?.modality);
   const resumeRoute = useDraftValue((draft) => draft && getResumeRoute(draft));
   const isSubmissionPending = useDraftValue((draft) => draft?.isSubmissionPending);
-  if (!modality || !resumeRoute) return null;
+  // Whole minutes, so that typing in a step does not render this covered screen.
+  const updatedMinute = useDraftValue(
+    (draft) => draft && Math.floor(Date.parse(draft.updatedAt) / MINUTE_MS),
+  );
+  if (!modality || !resumeRoute || !updatedMinute) return null;
   return (
     <DraftFrame>
       <StatusStamp status="draft" />
@@ -36,6 +41,9 @@ export function DraftSummary(): ReactNode {
           <InlineMessage icon="smartphone" text={t('draft.notSent')} />
         </>
       )}
+      <Text variant="hint">
+        {t('lastUpdate', { date: formatDay(updatedMinute * MINUTE_MS, locale) })}
+      </Text>
       <Column gap="xs">
         <Button label={t('draft.continue')} onPress={() => navigation.navigate(resumeRoute)} />
         {!isSubmissionPending && <DeleteDraftButton />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryPlaceholder, StaleDataNotice } from '../../components/query-states';
+import { QueryPlaceholder, RefreshButton, StaleDataNotice } from '../../components/query-states';
 import { useHasActiveRequest } from '../../components/use-has-active-request';
 import { useDraftValue, useElection, useRequests } from '../../data';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,7 +15,7 @@ import { RelativesHint } from './relatives-hint';
 import { RequestRow } from './request-row';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation('home');
   const election = useElection().data;
   const query = useRequests();
   const hasDraft = useDraftValue((draft) => draft !== null);
@@ -60,13 +60,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
               />
             ))}
           </RuledList>
-          <Button
-            variant="link"
-            icon="retry"
-            label={t('common:refresh')}
-            isBusy={query.isRefreshing}
-            onPress={query.refresh}
-          />
+          <RefreshButton query={query} />
         </Column>
       )}
       {hasActiveRequest && <RelativesHint />}

@@ -1,9 +1,9 @@
 import { isAbroad } from '@voter/rules';
-import { useState, useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Result } from '@voter/client';
 import { FailureNotice } from '../../components/failure-notice';
-import { useDraftActions } from '../../data';
+import { useAction } from '../../components/use-action';
+import { useDraftActions, useDraftValue } from '../../data';
 import { sectionPaths } from '../../forms/field-paths';
 import { FormSubmitButton } from '../../forms/form-submit-button';
 import { RequestFieldList } from '../../forms/request-field-list';
@@ -36,24 +36,25 @@ export function AddressScreen(): ReactNode {
 function LocationButton(): ReactNode {
   const { t } = useTranslation('newRequest');
   const { fillFromLocation } = useDraftActions();
-  const [isLocating, startLocating] = useTransition();
-  const [result, setResult] = useState<Result<unknown, string> | null>(null);
+  const { run, isBusy, failureCode } = useAction(fillFromLocation);
+  const isLocated = useDraftValue((draft) => typeof draft?.fields.address.lat === 'number');
   return (
     <Column gap="sm">
       <Button
         variant="secondary"
         icon="location"
         label={t('address.useLocation')}
-        isBusy={isLocating}
-        onPress={() => startLocating(async () => setResult(await fillFromLocation()))}
+        isBusy={isBusy}
+        onPress={run}
       />
-      {!result && <InlineMessage icon="lock" text={t('address.locationReason')} />}
-      {result?.ok && <InlineMessage tone="success" text={t('address.locationFilled')} />}
-      {result?.ok === false && (
+      {isLocated ? (
+        <InlineMessage tone="success" text={t('address.locationFilled')} />
+      ) : (
+        <InlineMessage icon="lock" text={t('address.locationReason')} />
+      )}
+      {failureCode && (
         <FailureNotice
-          code={
-            result.failure.code === 'location_denied' ? 'location_denied' : 'location_unavailable'
-          }
+          code={failureCode === 'location_denied' ? failureCode : 'location_unavailable'}
         />
       )}
     </Column>

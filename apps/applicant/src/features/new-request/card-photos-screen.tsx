@@ -44,7 +44,7 @@ export function CardPhotosScreen(): ReactNode {
           requestId={requestId}
           kind={`card_${side}`}
           modality={modality}
-          advice={advice.filter((entry) => entry.side === side).map(({ code }) => code)}
+          advice={advice}
         >
           {side === 'back' && <SamePdfButton />}
         </DocumentSlot>

@@ -1,8 +1,9 @@
 import { MIN_DUE_DAYS, formatInstant } from '@voter/rules';
-import { useState, useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FolioCertificate } from '../../components/folio-certificate';
 import { QueryPlaceholder } from '../../components/query-states';
+import { useAction } from '../../components/use-action';
 import { usePush, useRequest, useSubmission } from '../../data';
 import { useLanguage } from '../../locales/use-language';
 import type { ScreenProps } from '../../navigation/routes';
@@ -77,18 +78,12 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
 function PushOffer(): ReactNode {
   const { t } = useTranslation('newRequest');
   const { state, enablePush } = usePush();
-  const [isEnabling, startEnabling] = useTransition();
-  const [wasAsked, setWasAsked] = useState(false);
-
-  const requestPush = async (): Promise<void> => {
-    await enablePush();
-    setWasAsked(true);
-  };
+  const { run, isBusy, failureCode } = useAction(enablePush);
 
   if (state === 'unavailable') return null;
   if (state === 'on')
     return <InlineMessage tone="success" icon="bell" text={t('confirmation.push.enabled')} />;
-  if (state === 'denied' || wasAsked)
+  if (state === 'denied' || failureCode)
     return <InlineMessage tone="info" icon="mail" text={t('confirmation.push.refused')} />;
   return (
     <Band>
@@ -97,8 +92,8 @@ function PushOffer(): ReactNode {
         variant="secondary"
         icon="bell"
         label={t('confirmation.push.enable')}
-        isBusy={isEnabling}
-        onPress={() => startEnabling(requestPush)}
+        isBusy={isBusy}
+        onPress={run}
       />
     </Band>
   );

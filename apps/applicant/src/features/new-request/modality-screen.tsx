@@ -13,6 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Helplines } from '../../components/official-channels';
 import { ElectionPlaceholder } from '../../components/query-states';
+import { useHasActiveRequest } from '../../components/use-has-active-request';
 import { useDraftActions, useDraftValue, useElection, useNow } from '../../data';
 import { formatDay } from '../../locales/format-day';
 import { useLanguage } from '../../locales/use-language';
@@ -22,13 +23,15 @@ import { Notice } from '../../ui/notice';
 import { RadioGroup } from '../../ui/radio-group';
 import { Text } from '../../ui/text';
 import { StepScreen } from './wizard/step-screen';
-import { useLeaveIfRequestActive } from './wizard/use-leave-if-request-active';
 import { useStepNavigation } from './wizard/use-step-navigation';
+import { useWizardExit } from './wizard/use-wizard-exit';
 
 export function ModalityScreen(): ReactNode {
   const { t } = useTranslation('newRequest');
   const election = useElection().data;
-  useLeaveIfRequestActive();
+  const hasDraft = useDraftValue((draft) => draft !== null);
+  // A URL or the browser's history must not start a draft that could never be submitted.
+  useWizardExit(useHasActiveRequest() && !hasDraft);
   if (election) return <ModalityChoice election={election} />;
   return (
     <StepScreen title={t('modality.title')}>

@@ -1,8 +1,9 @@
 import { isActive, listApplicantActions, wording } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Helplines } from '../../components/official-channels';
-import { QueryPlaceholder, StaleDataNotice } from '../../components/query-states';
+import { QueryPlaceholder, RefreshButton, StaleDataNotice } from '../../components/query-states';
 import { useElection, useNow, useRequest } from '../../data';
 import { sectionPaths } from '../../forms/field-paths';
 import { FieldSummary } from '../../forms/field-summary';
@@ -10,7 +11,7 @@ import { useLanguage } from '../../locales/use-language';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRefreshOnFocus } from '../../navigation/use-refresh-on-focus';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { StatusStamp } from '../../ui/status-stamp';
@@ -27,7 +28,7 @@ export function RequestDetailScreen({
   navigation,
   route,
 }: ScreenProps<'RequestDetail'>): ReactNode {
-  const { t } = useTranslation(['requestDetail', 'common']);
+  const { t } = useTranslation('requestDetail');
   const locale = useLanguage();
   const now = useNow();
   const election = useElection().data;
@@ -47,10 +48,16 @@ export function RequestDetailScreen({
   const actions = listApplicantActions({ request, election: request, now });
   return (
     <Screen
-      overline={<StatusStamp status={request.status} />}
+      overline={
+        <Row wraps spreads>
+          <View>
+            <StatusStamp status={request.status} />
+          </View>
+          <RefreshButton query={query} />
+        </Row>
+      }
       title={t('title')}
       introduction={wording[locale].modalities[request.modality]}
-      action={{ label: t('common:refresh'), icon: 'retry', onPress: () => void query.refresh() }}
       onRefresh={query.refresh}
     >
       <StaleDataNotice query={query} />
@@ -74,17 +81,17 @@ export function RequestDetailScreen({
       <Receipt request={request} />
       <Timeline events={request.statusEvents} />
       {request.observations.length > 0 && <ObservationHistory request={request} />}
+      {election && (
+        <Section title={t('sections.help')}>
+          <Helplines election={election} />
+        </Section>
+      )}
       {sections.map((section) => (
         <Section key={section} title={t(`sections.${section}`)}>
           <FieldSummary fields={request} paths={sectionPaths[section]} />
         </Section>
       ))}
       <DocumentList request={request} />
-      {election && (
-        <Section title={t('sections.help')}>
-          <Helplines election={election} />
-        </Section>
-      )}
       {actions.includes('cancel') && (
         <Button
           variant="secondary"

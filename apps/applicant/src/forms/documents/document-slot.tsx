@@ -3,9 +3,9 @@ import {
   describeTarget,
   isAbroad,
   isDocumentRequired,
+  type CardReading,
   type DocumentKind,
   type Modality,
-  type PhotoAdviceCode,
 } from '@voter/rules';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { AttachmentStatus } from './attachment-status';
 import { DocumentThumbnail } from './document-thumbnail';
+import { listRetakeReasons } from './retake-reasons';
 import { SlotActions } from './slot-actions';
 import { UploadFailureNotice } from './upload-failure-notice';
 
@@ -25,8 +26,10 @@ interface DocumentSlotProps extends PropsWithChildren {
   requestId: string;
   kind: DocumentKind;
   modality: Modality;
+  /** Shown under the title, before the guidance. */
+  introduction?: ReactNode;
   /** The card reader's reasons for a retake. */
-  advice?: PhotoAdviceCode[];
+  advice?: CardReading['advice'];
   /** A submitted request's documents, so that the signature pad can show its card. */
   submittedDocuments?: RequestDocument[];
   /** Hides the ways to attach a file, until a consent in `children` is given. */
@@ -38,6 +41,7 @@ export function DocumentSlot({
   requestId,
   kind,
   modality,
+  introduction,
   advice = [],
   submittedDocuments = [],
   isLocked = false,
@@ -49,11 +53,11 @@ export function DocumentSlot({
   const { attachment, isPreparing, refusal } = slot;
   const previewUri = useAttachmentPreview(attachment);
   const guidanceKey = kind === 'stay_proof' && !isAbroad(modality) ? 'justification' : kind;
-  const uploadWarnings = attachment?.state === 'uploaded' ? attachment.warnings : [];
-  const retakeReasons = [...new Set([...advice, ...uploadWarnings])];
+  const retakeReasons = listRetakeReasons(kind, attachment, advice);
 
   return (
     <Section title={isDocumentRequired(kind, modality) ? label : t('common:optional', { label })}>
+      {introduction}
       <MediaRow
         media={
           <DocumentThumbnail

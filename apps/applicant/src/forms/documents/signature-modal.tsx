@@ -2,14 +2,18 @@ import type { RequestDocument } from '@voter/contract';
 import { wording, type CardSide } from '@voter/rules';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAttachment, useAttachmentPreview, useDocumentPreview } from '../../data';
-import type { SignatureDrawing } from '../../device/render-signature';
+import type { DocumentFile } from '../../device/device';
+import { renderSignature } from '../../device/render-signature';
 import { useLanguage } from '../../locales/use-language';
 import { Button } from '../../ui/button';
 import { GuardedButton } from '../../ui/guarded-button';
 import { Column } from '../../ui/layout';
 import { ModalPage } from '../../ui/modal-page';
 import { Photo } from '../../ui/photo';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
 import { SignaturePad } from './signature-pad';
 import { isSignature, padSize, type Stroke } from './signature-strokes';
 
@@ -19,7 +23,7 @@ interface CardReferenceProps {
 }
 
 interface SignatureModalProps extends CardReferenceProps {
-  onSign: (drawing: SignatureDrawing) => unknown;
+  onSign: (file: DocumentFile) => unknown;
   onClose: () => void;
 }
 
@@ -32,7 +36,7 @@ export function SignatureModal({ onSign, onClose, ...card }: SignatureModalProps
       label={t('pad.confirm')}
       blockedReason={isSignature(strokes) ? undefined : t('pad.missing')}
       onPress={() => {
-        onSign({ ...padSize, strokes });
+        onSign(renderSignature({ ...padSize, strokes }));
         onClose();
       }}
     />
@@ -41,14 +45,22 @@ export function SignatureModal({ onSign, onClose, ...card }: SignatureModalProps
     <ModalPage
       title={t('pad.title')}
       introduction={t('pad.introduction')}
-      footer={confirmButton}
       isScrollEnabled={!isDrawing}
       onClose={onClose}
     >
-      <Column gap="xs">
+      <Column gap="xs" style={styles.content}>
         <CardReference {...card} />
         <SignaturePad strokes={strokes} setStrokes={setStrokes} onDrawingChange={setIsDrawing} />
-        <Button variant="link" icon="retry" label={t('pad.clear')} onPress={() => setStrokes([])} />
+        <Column gap="xs" style={styles.actions}>
+          {confirmButton}
+          <Button
+            variant="link"
+            icon="retry"
+            label={t('pad.clear')}
+            onPress={() => setStrokes([])}
+          />
+          <Text variant="hint">{t('pad.alternative')}</Text>
+        </Column>
       </Column>
     </ModalPage>
   );
@@ -71,7 +83,7 @@ const CardReference = memo(function CardReference({
   const uri = attachedUri ?? submittedUri;
   if (!uri && side === 'front') return null;
   return (
-    <>
+    <View>
       {uri ? (
         <Photo
           uri={uri}
@@ -85,6 +97,12 @@ const CardReference = memo(function CardReference({
         label={t(`pad.show.${otherSide}`)}
         onPress={() => setSide(otherSide)}
       />
-    </>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  // Keeps the card, the pad and the button in view together on a laptop.
+  content: { maxWidth: 372 },
+  actions: { marginTop: spacing.sm },
 });

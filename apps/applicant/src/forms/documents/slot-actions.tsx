@@ -73,7 +73,7 @@ export function SlotActions({
         <SignatureModal
           requestId={requestId}
           submittedDocuments={submittedDocuments}
-          onSign={slot.attachSignature}
+          onSign={slot.attachFile}
           onClose={() => setIsSigning(false)}
         />
       )}

@@ -2,7 +2,7 @@ import { isCalendarDate, splitDate, tidyDate, type DateParts } from '@voter/rule
 import { useId, useRef, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { autofillHints } from '../../device/autofill-hints';
+import { autofillHints } from '../../device/text-input';
 import { Field, getDescriptionProps } from '../../ui/field';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -26,7 +26,12 @@ export function BirthDateField({ path, label, warning, focusNext }: RequestField
     'aria-label': `${label}: ${t(`date.${part}`)}`,
     value: parts[part],
     isInvalid: Boolean(error),
-    onChangeText: (text) => onChangeText(replaceDatePart(parts, part, text)),
+    onChangeText: (text) => {
+      const date = replaceDatePart(parts, part, text);
+      onChangeText(date);
+      // A complete date shows its error at once, as leaving the field would.
+      if (/^\d{4}-.+-.+$/.test(date)) onBlur();
+    },
     // Moving on to a box that is still empty is not an error.
     onBlur: isFilled || part === 'year' ? onBlur : undefined,
     ...getDescriptionProps(id, field),

@@ -1,14 +1,13 @@
-import type { ReadableField } from '@voter/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../ui/button';
-import { CardDiagram } from '../../ui/drawings/card-diagram';
+import { CardDiagram, type DiagramField } from '../../ui/drawings/card-diagram';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 interface CardLocationHelpProps {
-  field: ReadableField;
+  field: DiagramField;
   label: string;
 }
 

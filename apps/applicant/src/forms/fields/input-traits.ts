@@ -1,6 +1,6 @@
 import type { FieldPath } from '@voter/rules';
 import type { TextInputProps } from 'react-native';
-import { autofillHints } from '../../device/autofill-hints';
+import { autofillHints } from '../../device/text-input';
 
 const verbatim: TextInputProps = { autoComplete: 'off', autoCorrect: false, spellCheck: false };
 const capitals: TextInputProps = { ...verbatim, autoCapitalize: 'characters' };

@@ -21,6 +21,7 @@ export function TypedField({ path, warning, focusNext, ...props }: TypedFieldPro
       {...getInputTraits(path, addressCountry)}
       {...getReturnKeyProps(focusNext)}
       isCode={isCode}
+      wraps={path === 'card.fullName'}
       warning={warning ?? field.warning}
     />
   );

@@ -1,15 +1,18 @@
-import type { CardSide, ReadableField } from '@voter/rules';
+import type { CardSide } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import { fontFamilies } from '../../device/typography';
 import { useColors } from '../theme';
 
+export const diagramFields = ['voterKey', 'populationCode', 'validityYear', 'cic', 'ocr'] as const;
+export type DiagramField = (typeof diagramFields)[number];
+
 interface PrintedText {
   x: number;
   y: number;
   lines: string[];
-  field?: ReadableField;
+  field?: DiagramField;
 }
 
 interface SideLayout {
@@ -26,11 +29,11 @@ const layouts: Record<CardSide, SideLayout> = {
       'M2 34h316M14 48h68v92H14zM48 66a16 16 0 1 0 0 32a16 16 0 1 0 0-32M22 140c0-44 52-44 52 0M20 178c10-8 14-24 9-24s-3 28 4 22s8-12 11-8s2 8 8 5s10-5 24-3',
     texts: [
       { x: 14, y: 22, lines: ['CREDENCIAL PARA VOTAR'] },
-      { x: 96, y: 55, lines: ['NOMBRE', 'PRUEBA EJEMPLO', 'INÉS'], field: 'fullName' },
-      { x: 264, y: 55, lines: ['SEXO M'], field: 'sex' },
+      { x: 96, y: 55, lines: ['NOMBRE', 'PRUEBA EJEMPLO', 'INÉS'] },
+      { x: 264, y: 55, lines: ['SEXO M'] },
       { x: 96, y: 106, lines: ['CLAVE DE ELECTOR', 'PREJIN55031714M700'], field: 'voterKey' },
       { x: 96, y: 143, lines: ['CURP PUEI550317MJCRJN01'], field: 'populationCode' },
-      { x: 96, y: 168, lines: ['FECHA DE NACIMIENTO', '17/03/1955'], field: 'birthDate' },
+      { x: 96, y: 168, lines: ['FECHA DE NACIMIENTO', '17/03/1955'] },
       { x: 244, y: 168, lines: ['VIGENCIA', '2024-2034'], field: 'validityYear' },
     ],
   },
@@ -56,7 +59,7 @@ const CHARACTER_WIDTH_EM = 0.6;
 const LINE_HEIGHT_EM = 1.25;
 
 /** Draws the side of the card that holds `field`, with that field highlighted. */
-export function CardDiagram({ field }: { field: ReadableField }): ReactNode {
+export function CardDiagram({ field }: { field: DiagramField }): ReactNode {
   const colors = useColors();
   const isOnBack = layouts.back.texts.some((text) => text.field === field);
   const { fontSize, artwork, texts } = isOnBack ? layouts.back : layouts.front;

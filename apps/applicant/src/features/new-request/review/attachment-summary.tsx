@@ -1,9 +1,10 @@
 import { describeTarget, type DocumentKind } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttachment, useAttachmentPreview } from '../../../data';
+import { useAttachment, useAttachmentPreview, useCardReading } from '../../../data';
 import { AttachmentStatus } from '../../../forms/documents/attachment-status';
 import { DocumentThumbnail } from '../../../forms/documents/document-thumbnail';
+import { listRetakeReasons } from '../../../forms/documents/retake-reasons';
 import { useLanguage } from '../../../locales/use-language';
 import { InlineMessage } from '../../../ui/inline-message';
 import { MediaRow } from '../../../ui/layout';
@@ -20,7 +21,7 @@ function AttachmentRow({ kind }: { kind: DocumentKind }): ReactNode {
   const label = describeTarget(kind, modality, useLanguage());
   const { attachment } = useAttachment({ requestId, kind });
   const previewUri = useAttachmentPreview(attachment);
-  const warnings = attachment?.state === 'uploaded' ? attachment.warnings : [];
+  const retakeReasons = listRetakeReasons(kind, attachment, useCardReading().advice);
   return (
     <MediaRow
       media={
@@ -38,7 +39,7 @@ function AttachmentRow({ kind }: { kind: DocumentKind }): ReactNode {
       ) : (
         <Text variant="hint">{t('states.omitted')}</Text>
       )}
-      {warnings.map((code) => (
+      {retakeReasons.map((code) => (
         <InlineMessage key={code} tone="warning" text={t(`advice.${code}.title`)} />
       ))}
     </MediaRow>

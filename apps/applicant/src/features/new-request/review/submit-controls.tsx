@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '../../../components/failure-notice';
 import { SignInFailureNotice } from '../../../components/sign-in-failure-notice';
+import { useAction } from '../../../components/use-action';
 import { useIsOnline, useSession, useSignIn, useSubmission } from '../../../data';
 import type { Navigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
@@ -22,14 +23,8 @@ export function SubmitControls({ missingItems, isPending }: SubmitControlsProps)
   const isOnline = useIsOnline();
   const { status } = useSession();
   const { isSubmitting, submitDraft } = useSubmission();
-  const [failureCode, setFailureCode] = useState<string | null>(null);
-
   // On success the draft disappears, and `DraftGuard` opens the confirmation.
-  const submitRequest = async (): Promise<void> => {
-    setFailureCode(null);
-    const result = await submitDraft();
-    if (!result.ok) setFailureCode(result.failure.code);
-  };
+  const { run, failureCode } = useAction(submitDraft);
 
   if (status === 'draft_only' && isOnline) return <SignInToSubmit />;
   return (
@@ -60,7 +55,7 @@ export function SubmitControls({ missingItems, isPending }: SubmitControlsProps)
         missingItems={missingItems}
         blockedReason={isOnline ? undefined : t('review.offline')}
         isBusy={isSubmitting}
-        onPress={submitRequest}
+        onPress={run}
       />
     </>
   );

@@ -1,20 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Election } from '@voter/contract';
 import type { Modality } from '@voter/rules';
-import {
-  createContext,
-  use,
-  useEffect,
-  useMemo,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ElectionPlaceholder } from '../../../components/query-states';
-import { useDraftValue, useElection, useSubmission } from '../../../data';
-import type { Navigation } from '../../../navigation/routes';
+import { useDraftValue, useElection } from '../../../data';
 import { LoadingState } from '../../../ui/loading-state';
 import { Screen } from '../../../ui/screen';
+import { useWizardExit } from './use-wizard-exit';
 
 interface WizardTerms {
   requestId: string;
@@ -33,20 +25,10 @@ export function useWizardTerms(): WizardTerms {
 /** Renders a step only while there is a draft, and leaves the wizard once it is submitted or deleted. */
 export function DraftGuard({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation<Navigation>();
-  const isFocused = useIsFocused();
   const requestId = useDraftValue((draft) => draft?.id);
   const modality = useDraftValue((draft) => draft?.modality);
   const election = useElection().data;
-  const submittedId = useSubmission().lastSubmission?.id;
-
-  useEffect(() => {
-    if (requestId || !isFocused) return;
-    const confirmation = submittedId
-      ? [{ name: 'Confirmation', params: { id: submittedId } } as const]
-      : [];
-    navigation.reset({ routes: [{ name: 'Home' }, ...confirmation] });
-  }, [requestId, isFocused, submittedId, navigation]);
+  useWizardExit(!requestId);
 
   const terms = useMemo(
     () => (requestId && modality && election ? { requestId, modality, election } : null),

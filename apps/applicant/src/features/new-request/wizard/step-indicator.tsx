@@ -20,7 +20,7 @@ export function StepIndicator({ step, isSaved }: StepIndicatorProps): ReactNode 
   const currentIndex = steps.indexOf(step);
   return (
     <Column gap="sm" style={styles.indicator}>
-      <Row gap="xs" wraps style={styles.labels}>
+      <Row gap="xs" wraps spreads>
         <Text variant="caption" color="accent">
           {t('step', { number: currentIndex + 1, total: steps.length })}
         </Text>
@@ -37,7 +37,6 @@ export function StepIndicator({ step, isSaved }: StepIndicatorProps): ReactNode 
 
 const useStyles = createStyles((colors) => ({
   indicator: { marginTop: -spacing.sm, marginBottom: spacing.sm },
-  labels: { justifyContent: 'space-between' },
   segment: { flex: 1, height: sizes.thickRule, backgroundColor: colors.divider },
   reached: { backgroundColor: colors.accent },
 }));

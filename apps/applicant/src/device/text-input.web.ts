@@ -6,3 +6,10 @@ export const autofillHints = {
   birthMonth: { autoComplete: 'bday-month' },
   birthYear: { autoComplete: 'bday-year' },
 };
+
+/** react-native-web ignores `submitBehavior`, and needs `blurOnSubmit` to submit on Enter. */
+export const wrappingInputProps = {
+  multiline: true,
+  blurOnSubmit: true,
+  style: { fieldSizing: 'content' },
+};

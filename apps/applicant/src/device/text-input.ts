@@ -9,3 +9,6 @@ export const autofillHints = {
   birthMonth: { autoComplete: 'birthdate-month' },
   birthYear: { autoComplete: 'birthdate-year' },
 } satisfies Record<string, TextInputProps>;
+
+/** Makes an input wrap and grow with its one line of text. */
+export const wrappingInputProps: TextInputProps = { multiline: true, scrollEnabled: false };

@@ -1,29 +1,23 @@
 import type { Page } from '@playwright/test';
 import { wording, type Locale } from '@voter/rules';
 import { createPageImage } from '../files';
-import { createApplicantApp } from './applicant-app';
 import { completeHostedSignIn } from './sign-in';
 import type { Stack } from './stack';
+import { createTourSteps, type InspectState } from './tour-steps';
 
 /** Visits each screen from Welcome to the folio, in its main states, and inspects each one. */
 export async function tourApplicantApp(
   page: Page,
   stack: Stack,
   locale: Locale,
-  inspectState: (name: string) => Promise<unknown>,
+  inspectState: InspectState,
 ) {
-  const app = createApplicantApp(page, { locale });
+  const { app, pressButton, inspectWhenShown, inspectDialog } = createTourSteps(
+    page,
+    locale,
+    inspectState,
+  );
   const { t } = app;
-  const pressButton = (key: string) => app.getButton(t(key)).first().click();
-  const inspectWhenShown = async (key: string, name: string) => {
-    await app.getText(t(key)).first().waitFor();
-    await inspectState(name);
-  };
-  const inspectDialog = async (name: string) => {
-    await page.getByRole('dialog').waitFor();
-    await inspectState(name);
-    await page.keyboard.press('Escape');
-  };
 
   await page.goto('/app/');
   await inspectWhenShown('welcome:continue', 'welcome');
@@ -74,6 +68,8 @@ export async function tourApplicantApp(
   await pressButton('home:draft.delete');
   await inspectDialog('delete-draft');
   await app.waitForSave();
+  // Leaving a screen goes back in the history, which would abort a navigation in progress.
+  await page.waitForURL('/app/');
   await page.goto('/app/new/review');
   await inspectWhenShown('newRequest:review.problems', 'review-errors');
   await page

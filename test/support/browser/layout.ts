@@ -3,10 +3,11 @@ import { expect, type Page } from '@playwright/test';
 const MIN_TARGET_PIXELS = 48;
 const DEFAULT_FONT_PIXELS = 16;
 
-/** Has the same effect as the browser's text size setting. */
-export async function setTextScale(page: Page, scale: number) {
+/** The returned function has the same effect as the browser's text size setting. */
+export async function createTextScaler(page: Page) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Page.setFontSizes', { fontSizes: { standard: DEFAULT_FONT_PIXELS * scale } });
+  return (scale: number) =>
+    session.send('Page.setFontSizes', { fontSizes: { standard: DEFAULT_FONT_PIXELS * scale } });
 }
 
 export async function expectNoHorizontalOverflow(page: Page) {

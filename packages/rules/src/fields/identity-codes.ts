@@ -76,7 +76,7 @@ export function matchesVoterKeyBirthDate(voterKey: string, birthDate: string): b
   return voterKey.slice(6, 12) === compactDate(birthDate);
 }
 
-function expandDate(century: string, yymmdd: string): string {
+export function expandDate(century: string, yymmdd: string): string {
   return `${century}${yymmdd.slice(0, 2)}-${yymmdd.slice(2, 4)}-${yymmdd.slice(4, 6)}`;
 }
 

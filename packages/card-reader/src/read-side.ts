@@ -1,0 +1,64 @@
+import type { CardSide } from '@voter/rules';
+
+import { findMrzBlocks } from './back/mrz-blocks';
+import type { Mrz } from './back/parse-mrz';
+import { COMPLETE_MRZ_SCORE, readMrz, scoreMrz } from './back/read-mrz';
+import { isFrontComplete, readFront, type Front } from './front/read-front';
+import type { Box } from './image/box';
+import type { GrayImage } from './image/gray-image';
+import { createPhoto, type Photo } from './image/photo';
+import { detectLines } from './locate/detect-lines';
+import { findLetterChains } from './locate/letter-chains';
+import { findColumnRegion, findTextRegions, type TextRegion } from './locate/text-regions';
+import { listViews, widenView, type View } from './locate/views';
+import type { ModelRunner } from './model-runner';
+import { createLineReader, type RecognizedLine } from './text/line-reader';
+
+/** What one photo shows. It has `front`, `mrz` or, if no card was recognized, neither. */
+export interface SideReading {
+  front?: Front;
+  mrz?: Mrz;
+  photo: Photo;
+  regions: readonly TextRegion[];
+  recognizedLines: readonly RecognizedLine[];
+}
+
+function isComplete({ front, mrz }: SideReading): boolean {
+  return mrz ? scoreMrz(mrz) >= COMPLETE_MRZ_SCORE : front !== undefined && isFrontComplete(front);
+}
+
+/** Reads whichever side the photo shows, trying `expectedSide` first and cheap views before costly ones. */
+export async function readSide(
+  image: GrayImage,
+  expectedSide: CardSide,
+  models: ModelRunner,
+): Promise<SideReading> {
+  const photo = createPhoto(image);
+  const { readLine, recognizedLines } = createLineReader(photo, models);
+  const chains = findLetterChains(image);
+  const regions = findTextRegions(chains, photo.frame);
+  const reading: SideReading = { photo, regions, recognizedLines };
+
+  // The zone's large, well-spaced characters form chains, so a back rarely needs the detector.
+  const untriedBlocks = findMrzBlocks(chains);
+  if (expectedSide === 'back') reading.mrz = await readMrz(untriedBlocks.splice(0), readLine);
+
+  async function readView({ box, scale }: View): Promise<Box[]> {
+    const lines = await detectLines(photo, box, scale, models);
+    if (!reading.mrz) reading.front = await readFront(photo, lines, readLine, reading.front);
+    if (!reading.front) {
+      const mrz = await readMrz([...findMrzBlocks(lines), ...untriedBlocks.splice(0)], readLine);
+      if (mrz && (!reading.mrz || scoreMrz(mrz) > scoreMrz(reading.mrz))) reading.mrz = mrz;
+    }
+    return lines;
+  }
+
+  for (const view of isComplete(reading) ? [] : listViews(regions, photo.frame)) {
+    const lines = await readView(view);
+    if (!reading.front && !reading.mrz) continue;
+    const region = findColumnRegion(lines) ?? view.region;
+    if (region && !isComplete(reading)) await readView(widenView(region, photo.frame));
+    break;
+  }
+  return reading;
+}

@@ -5,7 +5,8 @@ import { z } from 'zod';
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const instantSchema = z.iso.datetime({ offset: true });
+/** In the two excluded years, an offset can give a UTC instant that has no four-digit year. */
+export const instantSchema = z.iso.datetime({ offset: true }).regex(/^(?!0000|9999)/);
 export const dateSchema = z.iso.date();
 export const versionSchema = z.int32().nonnegative();
 export const countSchema = z.int().nonnegative();

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../../infra/database/database';
 
+/** Far above the writes between two merges. Unbounded, a backlog could time out on every pass. */
+const MAX_MERGE_SIZE = 100_000;
+
 export type Dimension =
   | 'status'
   | 'modality'
@@ -62,6 +65,7 @@ export async function mergeTallyDeltas(database: Database): Promise<void> {
     with merged as (
       delete from tally_deltas
       where (select pg_try_advisory_xact_lock(hashtext('merge-tally-deltas')))
+        and ctid = any(array(select ctid from tally_deltas limit ${sql.lit(MAX_MERGE_SIZE)}))
       returning tally_deltas as delta
     )
     insert into tallies

@@ -1,4 +1,5 @@
 import type { Database } from '../../infra/database/database';
+import { deleteExpiredRows } from '../../infra/database/expiry-store';
 import type { Sealer } from '../../infra/sealing/sealer';
 import type { SignInCall } from './sign-in-call';
 
@@ -87,5 +88,5 @@ export async function markChallengeMet(
 }
 
 export async function deleteExpiredAttempts(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('sign_in_attempts').where('expires_at', '<=', now).execute();
+  await deleteExpiredRows(database, 'sign_in_attempts', 'expires_at', now);
 }

@@ -36,7 +36,7 @@ export async function sendCode(
   const expiresAt = addMilliseconds(new Date(), CODE_LIFETIME_MINUTES * MINUTE_MS).toISOString();
   await saveChallenge(database, sealer, call, { email, code, expiresAt, purpose: input.purpose });
 
-  // Sent directly, not through a job: the person is waiting, and must be told of a failure.
+  // Sent directly, not through an outbox: the person is waiting, and must be told of a failure.
   const result = await mailer.sendMail(email, composeCodeMail(code, call.locale));
   if (result === 'sent') return null;
 

@@ -1,5 +1,6 @@
 import type { StaffRole } from '@voter/rules';
 import type { Database } from '../../infra/database/database';
+import { deleteExpiredRows } from '../../infra/database/expiry-store';
 
 interface Session {
   id: string;
@@ -58,5 +59,5 @@ export async function deleteMemberSessions(database: Database, staffId: string):
 }
 
 export async function deleteIdleSessions(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('staff_sessions').where('idle_expires_at', '<=', now).execute();
+  await deleteExpiredRows(database, 'staff_sessions', 'idle_expires_at', now);
 }

@@ -48,6 +48,11 @@ export async function insertUpload(transaction: Database, upload: NewUpload): Pr
     .execute();
 }
 
+export async function hasUploads(database: Database): Promise<boolean> {
+  const row = await database.selectFrom('uploads').select('id').limit(1).executeTakeFirst();
+  return row !== undefined;
+}
+
 export function findAccountUpload(
   database: Database,
   accountId: string,

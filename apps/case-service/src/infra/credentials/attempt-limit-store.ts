@@ -1,6 +1,7 @@
 import { addMilliseconds } from '@voter/rules';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { deleteExpiredRows } from '../database/expiry-store';
 
 /** A token bucket, stored as the time at which it is full again. */
 export interface Bucket {
@@ -35,5 +36,5 @@ export async function returnToken(
 }
 
 export async function deleteFullBuckets(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('attempt_limits').where('refilled_at', '<=', now).execute();
+  await deleteExpiredRows(database, 'attempt_limits', 'refilled_at', now);
 }

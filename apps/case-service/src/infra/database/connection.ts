@@ -1,8 +1,8 @@
 import type { PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-/** SQLSTATE classes: connection lost, deadlock, out of resources, shutdown. 25006 is a standby. */
-const TRANSIENT_SQLSTATE = /^(08|40|53|57|25006)/;
+/** Connection lost, deadlock, out of resources, shutdown or timeout, a standby, an idle transaction. */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|25006|25P03)/;
 
 /** Bounds each connection's memory when a statement's text varies, as with an `in` list. */
 const MAX_PREPARED_STATEMENTS = 500;

@@ -26,6 +26,8 @@ export function createPool(
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     application_name: 'case-service',
+    // On a table that outgrew its statistics, JIT compilation costs far more than the query.
+    options: '-c jit=off',
   });
   // Without these listeners, a cut connection is an unhandled event that ends the process.
   pool.on('connect', (client) => {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { runDuringDatabaseOutage } from '../../../../../test/support/database-faults';
 import { useTestService } from '../../../../../test/support/service';
+import { runWithoutMediaStore } from '../../../../../test/support/upload';
 
 const service = useTestService();
 
@@ -21,4 +22,10 @@ test('readiness follows the database, and liveness does not', async () => {
   const getStatuses = () => Promise.all(['/health/ready', '/health/live'].map(getStatus));
   expect(await runDuringDatabaseOutage(service, getStatuses)).toEqual([503, 200]);
   await expect.poll(getStatuses, { timeout: 60_000 }).toEqual([200, 200]);
+});
+
+test('readiness follows the media store', async () => {
+  const getReadiness = () => getStatus('/health/ready');
+  expect(await runWithoutMediaStore(service, getReadiness)).toBe(503);
+  await expect.poll(getReadiness, { timeout: 60_000 }).toBe(200);
 });

@@ -12,6 +12,8 @@ const encoderOptions = { jpeg: { quality: 85, optimiseCoding: false }, png: {} }
 
 // Each image is seen once, so the cache would only keep plaintext in memory.
 sharp.cache(false);
+// Images are processed in parallel, so more threads for each would only compete for the cores.
+sharp.concurrency(1);
 
 export interface ImageTask {
   format: 'jpeg' | 'png';
@@ -27,18 +29,21 @@ export function readImageHeader(content: Uint8Array): Promise<Metadata | null> {
 }
 
 /** Re-encodes an image upright, opaque, in sRGB, within the size limit and without metadata. */
-export async function normalizeImage(image: ImageTask): Promise<FileOutcome> {
-  const { format, isSignature } = image;
+export function encodeImage({ format, content }: Omit<ImageTask, 'isSignature'>): Promise<Buffer> {
   // Many phones write JPEGs that draw harmless decoder warnings, which sharp refuses by default.
-  const content = await sharp(image.content, { failOn: 'error', autoOrient: true })
+  return sharp(content, { failOn: 'error', autoOrient: true })
     .resize(MAX_IMAGE_SIDE_PIXELS, MAX_IMAGE_SIDE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
     .toFormat(format, encoderOptions[format])
-    .toBuffer()
-    .catch(() => null);
+    .toBuffer();
+}
+
+export async function normalizeImage(image: ImageTask): Promise<FileOutcome> {
+  const { format, isSignature } = image;
+  const content = await encodeImage(image).catch(() => null);
   if (!content) return refuseUndecodableImage(image);
   const warnings = await findPhotoWarnings(content, isSignature);
   return { kind: 'accepted', file: { format, content, warnings } };

@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { deleteExpiredRows } from '../database/expiry-store';
 
 /** Gives false if `hash` is recorded, after waiting for any transaction that is recording it. */
 export async function insertIdempotencyKey(transaction: Database, hash: Buffer): Promise<boolean> {
@@ -35,5 +36,5 @@ export async function deleteIdempotencyKeys(
   database: Database,
   createdBefore: Date,
 ): Promise<void> {
-  await database.deleteFrom('idempotency_keys').where('created_at', '<', createdBefore).execute();
+  await deleteExpiredRows(database, 'idempotency_keys', 'created_at', createdBefore);
 }

@@ -11,8 +11,11 @@ const OWNER_ONLY_FILE = 0o600;
  * Creates `rootDirectory` only here. If it disappears later, as an unmounted volume does, every
  * operation fails instead of using a new, empty directory.
  */
-export async function openDirectoryMediaStore(rootDirectory: string): Promise<MediaStore> {
-  await mkdir(rootDirectory, { recursive: true, mode: OWNER_ONLY_DIRECTORY });
+export async function openDirectoryMediaStore(
+  rootDirectory: string,
+  { canCreate } = { canCreate: true },
+): Promise<MediaStore> {
+  if (canCreate) await mkdir(rootDirectory, { recursive: true, mode: OWNER_ONLY_DIRECTORY });
   const syncedShards = new Set<string>();
 
   // The last two digits of a UUID are random, so they spread files evenly over 256 shards.

@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../../infra/database/database';
+import { deleteExpiredRows } from '../../../infra/database/expiry-store';
 import type { Tables } from '../../../infra/database/tables';
 
 export async function saveRecord(
@@ -79,5 +80,5 @@ export async function deleteUserRecords(database: Database, authUserId: string):
 }
 
 export async function deleteExpiredRecords(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom('oidc_records').where('expires_at', '<=', now).execute();
+  await deleteExpiredRows(database, 'oidc_records', 'expires_at', now);
 }

@@ -29,7 +29,7 @@ export async function createApplicant(
 }
 
 /** The steps of an applicant's journey. Each asserts that it succeeded. */
-function createApplicantActions(call: ReturnType<typeof createCaller>, electionId: string) {
+export function createApplicantActions(call: ReturnType<typeof createCaller>, electionId: string) {
   async function uploadFile(requestId: string, kind: DocumentKind, content?: Buffer) {
     const body = new FormData();
     body.set('requestId', requestId);

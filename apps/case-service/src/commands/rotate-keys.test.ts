@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
-import { formatSecretKeys, runAdminCommand } from '../../../../test/support/admin-command';
+import { runAdminCommand } from '../../../../test/support/admin-command';
+import { formatSecretKeys } from '../../../../dev/production-settings';
 import { createCaller } from '../../../../test/support/caller';
 import { useTestService } from '../../../../test/support/service';
 

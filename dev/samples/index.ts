@@ -1,4 +1,4 @@
-export { renderCardPhotos } from './card-photos';
+export { renderCardPhotos, type CardPhotos } from './card-photos';
 export { renderAddressProof, renderJustification } from './documents';
 export { generatePerson, toRequestFields, type SamplePerson } from './person';
 export type { PhotoTier } from './photo/scene';

@@ -10,11 +10,10 @@ export function useElections(): Query<ManagedElection[]> {
 
 /** `id` must not change while mounted. */
 export function useCase(id: string): Query<Case> {
-  const { claimedCases } = useSessionMemory();
+  const memory = useSessionMemory();
   return useFreshResult(async () => {
-    const claimedCase = claimedCases.get(id);
-    claimedCases.delete(id);
-    if (claimedCase) return succeed(claimedCase);
+    const preloadedCase = memory.takePreloadedCase(id);
+    if (preloadedCase) return succeed(preloadedCase);
     return callService('GET /review/requests/:id', { params: { id } });
   });
 }

@@ -15,6 +15,7 @@ const CHECK_INTERVAL_MS = 30_000;
 export function useIdleTimeout(): void {
   useActivity(() => void extendSession(), CHECK_INTERVAL_MS);
   useEffect(() => {
+    lockIfIdle();
     const timer = setInterval(lockIfIdle, CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);

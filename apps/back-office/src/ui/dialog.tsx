@@ -1,5 +1,6 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import { useEffect, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useWindowEvent } from '@mantine/hooks';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MutationState } from '../data/use-mutation';
 import { FailureBand } from './failure-band';
@@ -29,13 +30,13 @@ export function Dialog(props: DialogProps): ReactNode {
     if (!mutation?.isPending && !props.isConfirmDisabled) props.onConfirm();
   }
 
-  function handleKeyDown(event: KeyboardEvent): void {
+  useWindowEvent('keydown', (event) => {
     if (event.key !== 'Enter') return;
     const hasModifier = event.ctrlKey || event.metaKey;
     // A held Enter would otherwise open the dialog and then confirm it.
     if (event.repeat || hasModifier) event.preventDefault();
     if (hasModifier && !event.repeat) confirmDialog();
-  }
+  });
 
   return (
     <Modal.Root
@@ -50,7 +51,7 @@ export function Dialog(props: DialogProps): ReactNode {
       onClose={onClose}
     >
       <Modal.Overlay backgroundOpacity={0.45} />
-      <Modal.Content p="lg" onKeyDown={handleKeyDown}>
+      <Modal.Content p="lg">
         <Stack
           renderRoot={(rootProps) => <form noValidate {...rootProps} />}
           onSubmit={(event) => {

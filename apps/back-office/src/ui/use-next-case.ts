@@ -14,7 +14,7 @@ const claimableQueues = ['new', 'answered'] as const;
 export function useNextCase(queueName: string | null): () => Promise<boolean> {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { claimedCases } = useSessionMemory();
+  const memory = useSessionMemory();
   const queue = isOneOf(claimableQueues, queueName) ? queueName : undefined;
 
   return async () => {
@@ -28,7 +28,7 @@ export function useNextCase(queueName: string | null): () => Promise<boolean> {
       notifyInfo(t('queues.drained'));
       return false;
     }
-    claimedCases.set(nextCase.id, nextCase);
+    memory.preloadCase(nextCase);
     await navigate({ pathname: `/cases/${nextCase.id}`, search: queue && `?queue=${queue}` });
     return true;
   };

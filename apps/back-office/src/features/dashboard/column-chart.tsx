@@ -60,7 +60,7 @@ export function ColumnChart({ title, categoryLabel, points }: ColumnChartProps):
           strokeDasharray="0"
           gridColor="var(--divider)"
           textColor="var(--muted-text)"
-          cursorFill="var(--surface)"
+          style={{ '--chart-cursor-fill': 'var(--surface)' }}
         />
       )}
     </Section>

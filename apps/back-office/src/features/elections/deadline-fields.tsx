@@ -1,6 +1,6 @@
 import { Checkbox, Divider, Input, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { modalities, wording, type Modality } from '@voter/rules';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../locales/use-locale';
 import { Section } from '../../ui/page';
@@ -20,7 +20,7 @@ const timeInputProps = { type: 'datetime-local', max: '9999-12-31T23:59' };
 export function DeadlineFields({ form }: FieldsProps): ReactNode {
   const { t } = useTranslation();
   // A half-typed time may equal another window's by chance, and must not take that window along.
-  const [valuesAtFocus, setValuesAtFocus] = useState(form.values);
+  const valuesAtFocus = useRef(form.values);
   return (
     <Section
       title={t('elections.sections.deadlines')}
@@ -36,9 +36,13 @@ export function DeadlineFields({ form }: FieldsProps): ReactNode {
             {...timeInputProps}
             label={t(`elections.fields.${field}`)}
             {...form.getInputProps(field)}
-            onFocus={() => setValuesAtFocus(form.values)}
+            onFocus={() => {
+              valuesAtFocus.current = form.values;
+            }}
             onChange={(event) =>
-              form.setValues(moveRegistrationBound(valuesAtFocus, bound, event.currentTarget.value))
+              form.setValues(
+                moveRegistrationBound(valuesAtFocus.current, bound, event.currentTarget.value),
+              )
             }
           />
         ))}

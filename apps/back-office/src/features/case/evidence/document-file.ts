@@ -17,9 +17,9 @@ GlobalWorkerOptions.workerSrc = workerUrl;
 const worker = new PDFWorker();
 const resourcesUrl = `${location.origin}${import.meta.env.BASE_URL}pdfjs`;
 
-/** Rejects if `blob` cannot be decoded. */
-export function decodeFile(blob: Blob): Promise<DocumentFile> {
-  return blob.type === mimeTypes.pdf ? decodePdf(blob) : decodeImage(blob);
+/** Rejects if `bytes` cannot be decoded. */
+export function decodeFile(bytes: Uint8Array<ArrayBuffer>, mime: string): Promise<DocumentFile> {
+  return mime === mimeTypes.pdf ? decodePdf(bytes) : decodeImage(new Blob([bytes], { type: mime }));
 }
 
 async function decodeImage(blob: Blob): Promise<DocumentFile> {
@@ -36,9 +36,9 @@ async function decodeImage(blob: Blob): Promise<DocumentFile> {
   }
 }
 
-async function decodePdf(blob: Blob): Promise<DocumentFile> {
+async function decodePdf(data: Uint8Array): Promise<DocumentFile> {
   const task = getDocument({
-    data: await blob.arrayBuffer(),
+    data,
     worker,
     isEvalSupported: false,
     // The bundled fonts make a page look the same on every reviewer's computer.

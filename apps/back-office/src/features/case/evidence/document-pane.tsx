@@ -35,7 +35,8 @@ export function DocumentPane(props: DocumentPaneProps): ReactNode {
   const imageFit = document.kind.endsWith('_proof') ? 'width' : 'contain';
 
   const reportState = useEffectEvent((next: LoadState) => onLoadStateChange?.(next));
-  useEffect(() => reportState(state), [state]);
+  // A refreshed case may have lost a document, so every pane then reports again.
+  useEffect(() => reportState(state), [state, document]);
 
   const tools = [
     { key: '-', label: t('evidence.zoomOut'), Icon: ZoomOut, onClick: zoomOut },

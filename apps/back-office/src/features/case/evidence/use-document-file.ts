@@ -2,6 +2,7 @@ import { isTransient, unwrapResult } from '@voter/client';
 import type { RequestDocument } from '@voter/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { callService, downloadSignedUrl } from '../../../data/api';
+import { useSessionMemory } from '../../../data/staff-context';
 import { decodeFile, type DocumentFile } from './document-file';
 import type { LoadState } from './use-evidence';
 
@@ -18,12 +19,17 @@ interface DocumentFileLoad extends FileLoad {
 
 /** Loads the file once for each `mediaId`, although its signed URL changes with every response. */
 export function useDocumentFile(document: RequestDocument): DocumentFileLoad {
+  const memory = useSessionMemory();
   const [load, setLoad] = useState<FileLoad>({ state: 'loading' });
   const [attempt, setAttempt] = useState(0);
 
-  const loadFile = useEffectEvent(async (signal: AbortSignal) =>
-    decodeFile(await downloadFile(document, signal)),
-  );
+  const loadFile = useEffectEvent(async (signal: AbortSignal) => {
+    const { url, mime } = document;
+    let result = await (memory.takePreloadedFile(url) ?? downloadSignedUrl(url, signal));
+    const mayHaveExpired = !result.ok && !signal.aborted && !isTransient(result.failure.code);
+    if (mayHaveExpired) result = await downloadSignedUrl(await fetchFreshUrl(document), signal);
+    return decodeFile(unwrapResult(result).bytes, mime);
+  });
 
   useEffect(() => {
     const controller = new AbortController();
@@ -52,13 +58,6 @@ export function useDocumentFile(document: RequestDocument): DocumentFileLoad {
     retryLoad: () => setAttempt(attempt + 1),
     reportFailure: () => setLoad({ state: 'failed' }),
   };
-}
-
-async function downloadFile(document: RequestDocument, signal: AbortSignal): Promise<Blob> {
-  let result = await downloadSignedUrl(document.url, signal);
-  const mayHaveExpired = !result.ok && !signal.aborted && !isTransient(result.failure.code);
-  if (mayHaveExpired) result = await downloadSignedUrl(await fetchFreshUrl(document), signal);
-  return new Blob([unwrapResult(result).bytes], { type: document.mime });
 }
 
 async function fetchFreshUrl({ requestId, mediaId, url }: RequestDocument): Promise<string> {

@@ -1,6 +1,6 @@
 import type { Case } from '@voter/contract';
 import { isDocumentKind, type DocumentKind, type Target } from '@voter/rules';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 export type LoadState = 'loading' | 'ready' | 'failed';
 
@@ -23,14 +23,21 @@ export function useEvidence(request: Case): Evidence {
   const [selection, setSelection] = useState<Pick<Evidence, 'target' | 'earlierMediaId'>>({
     target: null,
   });
-  const [loadStates, setLoadStates] = useState<Partial<Record<DocumentKind, LoadState>>>({});
-  return {
-    ...selection,
-    kind: selection.target && findProvingDocument(selection.target),
-    documentsState: combineStates(request.documents.map(({ kind }) => loadStates[kind])),
-    showTarget: (target, earlierMediaId) => setSelection({ target, earlierMediaId }),
-    reportLoadState: (kind, state) => setLoadStates((states) => ({ ...states, [kind]: state })),
-  };
+  const showTarget = useCallback<ShowTarget>(
+    (target, earlierMediaId) => setSelection({ target, earlierMediaId }),
+    [],
+  );
+  // Only the combined state is React state, so the page does not render again for each file.
+  const loadStates = useRef(new Map<DocumentKind, LoadState>());
+  const [documentsState, setDocumentsState] = useState<LoadState>('loading');
+
+  function reportLoadState(reportedKind: DocumentKind, state: LoadState): void {
+    const states = loadStates.current.set(reportedKind, state);
+    setDocumentsState(combineStates(request.documents.map(({ kind }) => states.get(kind))));
+  }
+
+  const kind = selection.target && findProvingDocument(selection.target);
+  return { ...selection, kind, documentsState, showTarget, reportLoadState };
 }
 
 function combineStates(states: (LoadState | undefined)[]): LoadState {

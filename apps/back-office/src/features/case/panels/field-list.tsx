@@ -59,7 +59,7 @@ function FieldRow({ path, onShow }: { path: FieldPath; onShow: ShowTarget }): Re
     >
       <span className={classes.label}>{getTargetLabel(path)}</span>
       <span className={classes.value} data-code={isCodeField(path)}>
-        {formatField(path, value, locale)}
+        {allowBreakInEmail(formatField(path, value, locale))}
       </span>
       {marks.map(({ Icon, label }) => (
         <span key={label} className={classes.mark} role="img" aria-label={label} title={label}>
@@ -67,5 +67,17 @@ function FieldRow({ path, onShow }: { path: FieldPath; onShow: ShowTarget }): Re
         </span>
       ))}
     </UnstyledButton>
+  );
+}
+
+function allowBreakInEmail(text: string): ReactNode {
+  const atIndex = text.indexOf('@');
+  if (atIndex === -1) return text;
+  return (
+    <>
+      {text.slice(0, atIndex)}
+      <wbr />
+      {text.slice(atIndex)}
+    </>
   );
 }

@@ -1,12 +1,17 @@
 import { Stack } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ShowTarget } from '../evidence/use-evidence';
 import { CheckList } from './check-list';
 import { FieldList } from './field-list';
 import { ObservationList } from './observation-list';
 import { Outcome } from './outcome';
 
-export function ReviewPanel({ onShow }: { onShow: ShowTarget }): ReactNode {
+/** Memoized, because the workspace renders again whenever the evidence changes. */
+export const ReviewPanel = memo(function ReviewPanel({
+  onShow,
+}: {
+  onShow: ShowTarget;
+}): ReactNode {
   return (
     <Stack gap="xs">
       <Outcome />
@@ -15,4 +20,4 @@ export function ReviewPanel({ onShow }: { onShow: ShowTarget }): ReactNode {
       <FieldList onShow={onShow} />
     </Stack>
   );
-}
+});

@@ -1,19 +1,8 @@
+import { noticeKinds } from '@voter/rules';
 import { z } from 'zod';
 import { idSchema, instantSchema } from './primitives';
 
-const noticeKindSchema = z.enum([
-  'submitted',
-  'in_review',
-  'observed',
-  'answered',
-  'unlocked',
-  'reminder',
-  'extended',
-  'withdrawn',
-  'accepted',
-  'rejected',
-  'cancelled',
-]);
+const noticeKindSchema = z.enum(noticeKinds);
 export type NoticeKind = z.infer<typeof noticeKindSchema>;
 
 const deliverySchema = z.object({

@@ -15,6 +15,7 @@ export * from './fields/text';
 export * from './folio';
 export * from './lifecycle/applicant-actions';
 export * from './lifecycle/changes';
+export * from './lifecycle/notices';
 export * from './lifecycle/observations';
 export * from './lifecycle/queues';
 export * from './lifecycle/reasons';

@@ -25,9 +25,12 @@ export function tidyIdentityCode(text: string): string {
 export function checkDigits(digits: string, expectedLength: number): ValueError | null {
   if (!digits) return { code: 'required' };
   if (/\D/.test(digits)) return { code: 'digits_only' };
-  const surplus = digits.length - expectedLength;
-  if (surplus === 0) return null;
-  return { code: surplus < 0 ? 'digits_missing' : 'digits_extra', count: Math.abs(surplus) };
+  const lengthDifference = digits.length - expectedLength;
+  if (lengthDifference === 0) return null;
+  return {
+    code: lengthDifference < 0 ? 'digits_missing' : 'digits_extra',
+    count: Math.abs(lengthDifference),
+  };
 }
 
 export function checkVoterKey(voterKey: string): ValueError | null {
@@ -82,9 +85,9 @@ export function expandDate(century: string, yymmdd: string): string {
 
 function checkMask(code: string, mask: string): ValueError | null {
   if (!code) return { code: 'required' };
-  const surplus = code.length - mask.length;
-  if (surplus < 0) return { code: 'characters_missing', count: -surplus };
-  if (surplus > 0) return { code: 'characters_extra', count: surplus };
+  const lengthDifference = code.length - mask.length;
+  if (lengthDifference < 0) return { code: 'characters_missing', count: -lengthDifference };
+  if (lengthDifference > 0) return { code: 'characters_extra', count: lengthDifference };
   for (let index = 0; index < mask.length; index++) {
     const isLetter = /[A-Z]/.test(code.charAt(index));
     const isDigit = /\d/.test(code.charAt(index));

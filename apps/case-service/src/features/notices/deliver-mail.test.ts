@@ -170,6 +170,20 @@ test('a reviewer sends a notice again, once for one idempotency key', async () =
   expect((await deliverTitlesTo(applicant)).slice(2)).toEqual(['Recibimos su solicitud']);
 });
 
+test('the acceptance of a revoked request cannot be sent again', async () => {
+  const { reviewer, takeAction } = await createClaimedCase(service);
+  const { id } = await takeAction('accept');
+  const { id: noticeId } = (await listNotices(service.database, id)).at(-1);
+  await takeAction('revoke', { reasonCode: 'duplicate' }, await service.createStaff('supervisor'));
+
+  const { body } = await reviewer.call('POST /review/requests/:id/resend', {
+    params: { id },
+    body: { noticeId },
+  });
+
+  expect(body.code).toBe('wrong_status');
+});
+
 test('an erased account gets no more mail', async () => {
   const { applicant, takeAction } = await createClaimedCase(service);
   const { id } = await takeAction('reject', { reasonCode: 'not_eligible' });

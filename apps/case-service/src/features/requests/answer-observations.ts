@@ -56,12 +56,14 @@ function checkAnswers(observations: StoredObservation[], answers: Answers): Refu
 
   // A reply that matches no open observation, or a second reply to one, would be lost unseen.
   const awaitingIds = new Set(listOpenObservations(observations).map(({ id }) => id));
-  const strayIndex = answers.replies.findIndex(
-    ({ observationId }) => !awaitingIds.delete(observationId),
-  );
-  if (strayIndex === -1) return null;
-  const path = `replies.${strayIndex}.observationId`;
-  return refuse('invalid', { errors: [{ path, code: 'invalid_choice' }] });
+  for (const [index, { observationId }] of answers.replies.entries()) {
+    if (!awaitingIds.has(observationId)) {
+      const path = `replies.${index}.observationId`;
+      return refuse('invalid', { errors: [{ path, code: 'invalid_choice' }] });
+    }
+    awaitingIds.delete(observationId);
+  }
+  return null;
 }
 
 function markAnswered(

@@ -1,5 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import type { Notice } from '@voter/contract';
+import { canResendNotice } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMutation } from '../../../data/use-mutation';
@@ -61,7 +62,7 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactNode {
           <DeliveryLine notice={notice} channel="email" />
           <DeliveryLine notice={notice} channel="push" />
         </div>
-        {request.applicant && (
+        {request.applicant && canResendNotice(notice.kind, request) && (
           <Button
             variant="default"
             size="xs"

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './test/support/browser/chromium';
+import { getChromiumLaunchOptions } from './dev/chromium';
 import { resultsDirectory } from './test/support/browser/directories';
 
 // Each worker runs a service with its own pool, and a stock PostgreSQL takes 100 connections.

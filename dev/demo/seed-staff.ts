@@ -1,18 +1,17 @@
 import { staffRoles, type StaffRole } from '@voter/rules';
-import type { Collaborators } from '../../apps/case-service/src/collaborators';
 import {
   findCredentials,
   saveCredentials,
 } from '../../apps/case-service/src/features/staff/credential-store';
 import { hashPassword } from '../../apps/case-service/src/infra/credentials/password-hash';
-import { deriveStaffId, issueToken } from '../stand-ins/token-issuer';
+import { deriveStaffId, issueToken, type IssuerCollaborators } from '../stand-ins/token-issuer';
 import { DEMO_STAFF } from './staff';
 
 const getSubject = (role: StaffRole): string => `demo-${role}`;
 
 /** Creates the demo member with `role`, if missing, and returns an access token. */
 export function issueDemoStaffToken(
-  collaborators: Collaborators,
+  collaborators: IssuerCollaborators,
   role: StaffRole,
 ): Promise<string> {
   const { name, email } = DEMO_STAFF[role];
@@ -20,7 +19,7 @@ export function issueDemoStaffToken(
 }
 
 /** Lets every demo member sign in to the back office with the details in `DEMO_STAFF`. */
-export async function saveDemoCredentials(collaborators: Collaborators): Promise<void> {
+export async function saveDemoCredentials(collaborators: IssuerCollaborators): Promise<void> {
   const { database, sealer } = collaborators;
   for (const role of staffRoles) {
     await issueDemoStaffToken(collaborators, role);
@@ -39,7 +38,10 @@ export async function saveDemoCredentials(collaborators: Collaborators): Promise
   }
 }
 
-export async function hasDemoCredentials({ database, sealer }: Collaborators): Promise<boolean> {
+export async function hasDemoCredentials({
+  database,
+  sealer,
+}: IssuerCollaborators): Promise<boolean> {
   const staffId = deriveStaffId(getSubject('admin'));
   return (await findCredentials(database, sealer, { staffId })) !== null;
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -24,13 +25,19 @@ export interface MailCatcher {
 }
 
 type MailListener = (mail: CaughtMail) => void;
+type MessageHandler = (recipients: string[], content: Readable) => Promise<void>;
 
 /** Starts an SMTP server on a free loopback port that keeps each message and relays none. */
 export async function startMailCatcher(onMail?: MailListener): Promise<MailCatcher> {
   const messages: CaughtMail[] = [];
-  const recordMail: MailListener = (mail) => {
-    messages.push(mail);
-    onMail?.(mail);
+  const recordMail: MessageHandler = async (recipients, content) => {
+    const { subject = '', text = '', html } = await simpleParser(content);
+    const receivedAt = new Date().toISOString();
+    for (const to of recipients) {
+      const mail = { to, subject, text, html: html || '', receivedAt };
+      messages.push(mail);
+      onMail?.(mail);
+    }
   };
   let server = await listenForMail(0, recordMail);
   // A listening TCP server always reports an AddressInfo.
@@ -48,18 +55,18 @@ export async function startMailCatcher(onMail?: MailListener): Promise<MailCatch
   };
 }
 
-async function listenForMail(port: number, onMail: MailListener): Promise<SMTPServer> {
+/** A message is acknowledged once `handleMessage` has consumed it. */
+export async function listenForMail(
+  port: number,
+  handleMessage: MessageHandler,
+): Promise<SMTPServer> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        const receivedAt = new Date().toISOString();
-        for (const to of recipients) onMail({ to, subject, text, html: html || '', receivedAt });
-        callback();
-      }, callback);
+      handleMessage(recipients, stream).then(() => callback(), callback);
     },
   });
   // A client that is killed mid-session resets its socket, which the server emits as an error.

@@ -7,7 +7,7 @@ import { insertSession } from '../../apps/case-service/src/features/staff/sessio
 import { saveStaffMember } from '../../apps/case-service/src/features/staff/staff-store';
 import { signAccessToken } from '../../apps/case-service/src/infra/credentials/access-token';
 
-type IssuerCollaborators = Pick<Collaborators, 'database' | 'sealer' | 'settings'>;
+export type IssuerCollaborators = Pick<Collaborators, 'database' | 'sealer' | 'settings'>;
 
 interface TokenRequest {
   sub: string;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as openid from 'openid-client';
 import { onTestFinished, vi } from 'vitest';
+import { createUserAgent } from '../../dev/user-agent';
 import type { TestService } from './service';
 
 export const createEmail = () => `${randomUUID()}@example.org`;
@@ -9,34 +10,6 @@ export const createEmail = () => `${randomUUID()}@example.org`;
 export function advanceRealTime(milliseconds: number) {
   vi.setSystemTime(Date.now() + milliseconds);
   onTestFinished(() => void vi.useRealTimers());
-}
-
-/**
- * A browser without scripts. It keeps cookies and follows redirects until one leaves the issuer.
- * `origin` is the instance that it talks to.
- */
-export function createUserAgent(origin: string, headers = {}) {
-  const cookies = new Map<string, string>();
-
-  async function visit(target: string | URL, form?: Record<string, string>) {
-    const url = new URL(target, origin);
-    if (!url.pathname.startsWith('/auth/')) return { url, status: null, html: '' };
-
-    const response = await fetch(origin + url.pathname + url.search, {
-      method: form ? 'POST' : 'GET',
-      body: form && new URLSearchParams(form),
-      headers: { ...headers, accept: 'text/html', cookie: [...cookies.values()].join('; ') },
-      redirect: 'manual',
-    });
-    for (const cookie of response.headers.getSetCookie()) {
-      cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
-    }
-    const html = await response.text();
-    const location = response.headers.get('location');
-    return location ? visit(location) : { url, status: response.status, html };
-  }
-
-  return { visit };
 }
 
 /** Starts an attempt as openid-client, a relying party that knows only the issuer's URL. */

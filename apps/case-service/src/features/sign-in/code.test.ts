@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@voter/rules';
 import { expect, onTestFinished, test } from 'vitest';
+import { createUserAgent } from '../../../../../dev/user-agent';
 import { useTestService } from '../../../../../test/support/service';
 import {
   advanceRealTime,
   createEmail,
-  createUserAgent,
   readAccount,
   signInWithCode,
   startSignIn,

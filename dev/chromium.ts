@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
-import { SetupError } from '../../../dev/setup-error';
+import { SetupError } from './setup-error';
 
 const COMMAND_NAMES = ['chromium', 'google-chrome', 'google-chrome-stable', 'chromium-browser'];
 const MACOS_APP_NAMES = ['Chromium', 'Google Chrome'];

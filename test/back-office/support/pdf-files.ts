@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 
-/** A page covered by a black CCITT Group 4 image. It stays white if the decoder cannot load. */
+/** A page covered by a black CCITT Group 4 image. It stays white if the image is not drawn. */
 export function createFaxPdf() {
   const document = new PDFDocument();
   const image = document.ref({

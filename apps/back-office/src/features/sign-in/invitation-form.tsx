@@ -62,7 +62,7 @@ export function InvitationForm({ token, invitation }: InvitationFormProps): Reac
             value={invitation.authenticatorUri}
             size={200}
             bg="white"
-            role="img"
+
             aria-label={t('invitation.qrCode')}
           />
           <Text c="dimmed">{t('invitation.manualKey')}</Text>

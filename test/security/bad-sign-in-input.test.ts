@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { createUserAgent } from '../../dev/user-agent';
 import { useTestService } from '../support/service';
-import { createEmail, createUserAgent, signInWithCode, startSignIn } from '../support/sign-in';
+import { createEmail, signInWithCode, startSignIn } from '../support/sign-in';
 import { applyMutation, sampleMutations, toFormEntries, toFormValue } from './hostile-values';
 
 const PASSWORD = 'a long enough password';

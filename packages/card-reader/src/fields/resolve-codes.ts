@@ -7,14 +7,23 @@ import {
 } from '@voter/rules';
 
 import type { MrzNumber } from '../back/parse-mrz';
+import { POPULATION_CODE_SEX_INDEX, VOTER_KEY_SEX_INDEX } from '../front/parse-fields';
 import { listKeyLetters } from '../name/key-letters';
 import { sortBy } from '../statistics';
-import { getCharacter, getMinConfidence, getText, type Distribution } from '../text/glyph';
+import {
+  getCharacter,
+  getConfidence,
+  getMinConfidence,
+  getText,
+  type Distribution,
+} from '../text/glyph';
 import { corroborate, SURE_CONFIDENCE, type Estimate } from './estimate';
 
 /** For each of the voter key's first 12 characters, the index at which the CURP repeats it. */
 const POPULATION_CODE_INDICES = [0, 13, 2, 14, 3, 15, 4, 5, 6, 7, 8, 9];
 const KEY_LETTER_COUNT = 6;
+// The codes may keep a former sex, so the stated one is only weak evidence of theirs.
+const SEX_AGREEMENT = 0.2;
 const LOST_TAIL_SHARE = 0.05;
 // Below this confidence a character is a guess, and the field is left out.
 const MIN_CONFIDENCE = 0.15;
@@ -30,6 +39,7 @@ interface Codes {
 interface Holder {
   fullName?: Estimate;
   birthDate?: Estimate;
+  sex?: Estimate;
 }
 
 /** The characters that `holder` allows at `keyIndex` of the voter key. */
@@ -70,7 +80,16 @@ function crossCheckCodes(codes: Codes, holder: Holder): Required<Codes> & { doAg
     if (areBothLegible && getCharacter(keyCharacter) !== getCharacter(codeCharacter))
       doAgree = false;
   });
-  return { voterKey, populationCode, doAgree };
+  const statedSex = holder.sex?.isSure ? { [holder.sex.value]: SEX_AGREEMENT } : {};
+  const checkSex = (code: Distribution[], sexIndex: number): Distribution[] =>
+    code.map((character, index) =>
+      index === sexIndex ? corroborate(character, statedSex) : character,
+    );
+  return {
+    voterKey: checkSex(voterKey, VOTER_KEY_SEX_INDEX),
+    populationCode: checkSex(populationCode, POPULATION_CODE_SEX_INDEX),
+    doAgree,
+  };
 }
 
 export function resolveVoterKey(codes: Codes, holder: Holder = {}): Estimate | undefined {
@@ -107,7 +126,10 @@ export function resolvePopulationCode(codes: Codes, holder: Holder): Estimate | 
   );
   const value = wellFormed.find(hasValidCheckDigit) ?? wellFormed[0];
   if (!value || confidence < MIN_CONFIDENCE) return undefined;
-  const isVerified = value === likeliest && hasValidCheckDigit(value);
+  // The check digit cannot tell H from M.
+  const isSexLegible =
+    getConfidence(populationCode[POPULATION_CODE_SEX_INDEX] ?? {}) >= SURE_CONFIDENCE;
+  const isVerified = value === likeliest && hasValidCheckDigit(value) && isSexLegible;
   return { value, isSure: doAgree && isVerified && confidence >= MIN_VERIFIED_CONFIDENCE };
 }
 

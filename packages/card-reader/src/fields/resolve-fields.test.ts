@@ -103,6 +103,14 @@ test('a CURP that its check digit corrects is unsure', () => {
   });
 });
 
+test('a doubtful H or M, which its check digit cannot see, makes the CURP unsure', () => {
+  const populationCode = toDistributions(card.populationCode).with(10, { H: 0.9, M: 0.1 });
+
+  expect(resolveFields(createFront({ populationCode }), createMrz()).unsure).toEqual([
+    'populationCode',
+  ]);
+});
+
 test('an X in the voter key restores a tilde that was not seen, unsure', () => {
   const nameLines = ['PINA', 'LUNA', 'ROSA'].map(toNameLetters);
 

@@ -22,7 +22,8 @@ export function resolveFields(front?: Front, mrz?: Mrz): ResolvedFields {
   const validityYear = resolveValidityYear(front, mrz);
   const birthDate = resolveBirthDate(front, mrz, validityYear?.value);
   const fullName = resolveName(front?.nameLines, mrz?.name);
-  const holder = { birthDate, fullName };
+  const sex = resolveSex(front, mrz);
+  const holder = { birthDate, fullName, sex };
   const voterKey = front && resolveVoterKey(front, holder);
   if (fullName && voterKey && !matchesKeyLetters(fullName.value, voterKey.value)) {
     fullName.value = restoreTildes(fullName.value, voterKey.value);
@@ -36,7 +37,7 @@ export function resolveFields(front?: Front, mrz?: Mrz): ResolvedFields {
     cic: resolveMrzNumber(mrz?.cic),
     ocr: resolveMrzNumber(mrz?.ocr),
     birthDate,
-    sex: resolveSex(front, mrz),
+    sex,
     validityYear,
     populationCode: front && resolvePopulationCode(front, holder),
   };

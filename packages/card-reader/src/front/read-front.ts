@@ -7,7 +7,7 @@ import { findMainColumn, getCapHeight, listColumns, type Column } from '../locat
 import { readNameLine, type NameLetter } from '../name/read-name-line';
 import { maxBy, sum } from '../statistics';
 import {
-  discountLastGlyph,
+  discountGlyph,
   getConfidence,
   getMinConfidence,
   getText,
@@ -57,7 +57,8 @@ function scoreName(nameLines: readonly NameLetter[][]): number {
 function discountCutLines(readLine: ReadLine, photo: Photo): ReadLine {
   return async (line, style) => {
     const glyphs = await readLine(line, style);
-    return reachesEdge(line, photo) ? discountLastGlyph(glyphs) : glyphs;
+    if (!reachesEdge(line, photo)) return glyphs;
+    return [...glyphs.slice(0, -1), ...glyphs.slice(-1).map(discountGlyph)];
   };
 }
 

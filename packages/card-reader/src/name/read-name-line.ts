@@ -3,7 +3,7 @@ import type { Box } from '../image/box';
 import type { Photo } from '../image/photo';
 import { getQuantile } from '../statistics';
 import {
-  discountLastGlyph,
+  discountGlyph,
   getCharacter,
   getMinConfidence,
   LETTERS,
@@ -13,8 +13,8 @@ import {
 import { readWithRetries, type ReadLine } from '../text/line-reader';
 import { restrictDistribution } from '../text/template';
 import { detectMark } from './detect-mark';
-import { CAP_HEIGHT, CAP_TOP, createInkStrip, measureInk } from './ink-strip';
-import { segmentLetters } from './segment-letters';
+import { CAP_HEIGHT, CAP_TOP, createInkStrip, measureInk, type InkStrip } from './ink-strip';
+import { segmentLetters, type LetterSegment } from './segment-letters';
 
 const NAME_CHARACTERS = `${LETTERS}-'.`;
 const MAX_ABBREVIATION_LENGTH = 3;
@@ -63,36 +63,48 @@ function removeSpecks(letters: readonly NameLetter[]): NameLetter[] {
   });
 }
 
-export async function readNameLine(
-  photo: Photo,
-  line: Box,
-  readLine: ReadLine,
-): Promise<NameLetter[]> {
-  const glyphs = await readWithRetries(
-    async (style) => parseName(await readLine(line, style), line.height),
-    (name) => getMinConfidence(name.map(({ distribution }) => distribution)),
-    GOAL_CONFIDENCE,
-  );
-  const strip = createInkStrip(photo, line);
+function hasInkAfter(strip: InkStrip, { right }: LetterSegment): boolean {
+  const start = right + CAP_HEIGHT / 4;
+  const ink = measureInk(strip, start, start + CAP_HEIGHT / 2, CAP_TOP, CAP_TOP + CAP_HEIGHT);
+  return ink > MAX_TRAILING_INK;
+}
+
+/** Adds what the pixels show and the model does not: spaces, marks, and letters that it dropped. */
+function inspectGlyphs(strip: InkStrip, glyphs: readonly Glyph[]): NameLetter[] {
   const spans = segmentLetters(strip, glyphs);
   const gaps = spans.map(({ left }, index) => left - (spans[index - 1]?.right ?? left));
   const widths = spans.map(({ left, right }) => right - left);
   const usualGap = getQuantile(gaps.slice(1), 0.5);
   const usualWidth = getQuantile(widths, 0.6);
-  const end = (spans.at(-1)?.right ?? 0) + CAP_HEIGHT / 4;
-  const trailingInk = measureInk(strip, end, end + CAP_HEIGHT / 2, CAP_TOP, CAP_TOP + CAP_HEIGHT);
-  const checkedGlyphs = trailingInk > MAX_TRAILING_INK ? discountLastGlyph(glyphs) : glyphs;
 
-  const letters = spans.map((span, index): NameLetter => {
-    const { distribution = {}, spaceProbability = 0 } = checkedGlyphs[index] ?? {};
+  return glyphs.flatMap((glyph, index) => {
+    const span = spans[index];
+    if (!span) return [];
+    const hasUnreadInk = span.isTooWide || (index === spans.length - 1 && hasInkAfter(strip, span));
     const extraGap = ((gaps[index] ?? 0) - usualGap) / usualWidth;
     return {
-      distribution,
-      startsWord: detectSpace(extraGap, spaceProbability),
+      distribution: (hasUnreadInk ? discountGlyph(glyph) : glyph).distribution,
+      startsWord: detectSpace(extraGap, glyph.spaceProbability),
       hasMark: detectMark(strip, span),
     };
   });
-  return removeSpecks(letters).map((letter, index) =>
+}
+
+export async function readNameLine(
+  photo: Photo,
+  line: Box,
+  readLine: ReadLine,
+): Promise<NameLetter[]> {
+  const strip = createInkStrip(photo, line);
+  const letters = await readWithRetries(
+    async (style) => {
+      const glyphs = parseName(await readLine(line, style), line.height);
+      return removeSpecks(inspectGlyphs(strip, glyphs));
+    },
+    (name) => getMinConfidence(name.map(({ distribution }) => distribution)),
+    GOAL_CONFIDENCE,
+  );
+  return letters.map((letter, index) =>
     index === 0 ? { ...letter, startsWord: { value: true, isSure: true } } : letter,
   );
 }

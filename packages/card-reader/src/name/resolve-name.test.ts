@@ -69,11 +69,16 @@ test('a filler that was read as K does not enter the name', () => {
 
 test.each([
   ['letters hidden on the front', ['ROJ', 'LUNA', 'ANA']],
+  ['an initial hidden on the front', ['ROJAS', 'UNA', 'ANA']],
   ['a line hidden on the front', ['ROJAS', 'LUNA']],
   ['unrelated text on the front', ['TOTAL', 'DEBIDO']],
   ['no front', []],
 ])('with %s, the name comes from the back and is unsure', (_, lines) => {
   expect(resolveText(lines, 'ROJAS<LUNA<<ANA')).toEqual({ value: 'ROJAS LUNA ANA', isSure: false });
+});
+
+test('a letter that the back reads as a filler does not end the name', () => {
+  expect(resolveText(['ROJAS', 'LUNA', 'JOSE'], 'ROJAS<LUNA<<<OSE').value).toBe('ROJAS LUNA JOSE');
 });
 
 test('a third line that the back lacks is not part of the name', () => {

@@ -12,6 +12,8 @@ const MIN_AGREEING_PROBABILITY = 0.02;
 const MIN_FILLER_PROBABILITY = 0.1;
 // With more disputed letters than this, the lines taken from the front are not the name.
 const MAX_DISPUTED_SHARE = 0.4;
+// Three fillers or more, some perhaps misread, with no word after them.
+const PADDING = /<[<K]<[<K]*$|<<<(?!.*[A-Z]{3})/;
 const PUNCTUATION = /[-'.]/;
 
 interface MergedLetter extends WordLetter {
@@ -30,9 +32,8 @@ interface MrzName {
 function removePadding(line: readonly Distribution[]): MrzName {
   const text = getText(line);
   // Two final fillers are padding only after the pair that introduces the given names.
-  const paddingIndex = text.search(
-    /<<[A-Z]/.test(text) ? /<[<K]<[<K]*$|<<<|<<$/ : /<[<K]<[<K]*$|<<</,
-  );
+  const hasShortPadding = /<<[A-Z].*(?<!<)<<$/.test(text);
+  const paddingIndex = PADDING.exec(text)?.index ?? (hasShortPadding ? text.length - 2 : -1);
   const isWhole = paddingIndex > 0;
   return { characters: isWhole ? line.slice(0, paddingIndex) : line, isWhole };
 }
@@ -46,6 +47,7 @@ function mergeCharacter(printed: Distribution, mrz: Distribution): Distribution 
 function mergeLetters(printed: readonly NameLetter[], mrz: MrzName): MergedLetter[] {
   const letters: MergedLetter[] = [];
   let followsFiller = false;
+  let followsUnseenLetter = false;
   let remainingMrzCount = mrz.characters.length;
 
   for (const { printedIndex = -1, mrzIndex = -1 } of alignName(printed, mrz.characters)) {
@@ -63,7 +65,7 @@ function mergeLetters(printed: readonly NameLetter[], mrz: MrzName): MergedLette
     const character = getCharacter(merged);
     const isNearPunctuation = PUNCTUATION.test(`${letters.at(-1)?.character ?? ''}${character}`);
     const seenSpace = letter?.startsWord ?? { value: false, isSure: false };
-    const isSpaceSeen = seenSpace.value && seenSpace.isSure;
+    const isSpaceSeen = seenSpace.value && seenSpace.isSure && !followsUnseenLetter;
     letters.push({
       character,
       confidence: getConfidence(merged),
@@ -81,6 +83,7 @@ function mergeLetters(printed: readonly NameLetter[], mrz: MrzName): MergedLette
         sources.some((source) => (source[character] ?? 0) < MIN_AGREEING_PROBABILITY),
     });
     followsFiller = false;
+    followsUnseenLetter = !letter;
   }
   return letters;
 }

@@ -8,6 +8,8 @@ const RELATIVE_WIDTHS: Readonly<Record<string, number>> = {
   ...{ A: 1.12, O: 1.12, Q: 1.12, M: 1.22, W: 1.55 },
 };
 const CUT_WEIGHT = 3;
+// In average letter widths.
+const MAX_WIDTH_ERROR = 0.42;
 const WIDTH_TOLERANCE = 0.2;
 const POSITION_TOLERANCE = 0.5;
 
@@ -15,6 +17,11 @@ const POSITION_TOLERANCE = 0.5;
 export interface LetterSpan {
   left: number;
   right: number;
+}
+
+export interface LetterSegment extends LetterSpan {
+  /** Whether it holds more than its glyph, which means that the model dropped a letter. */
+  isTooWide: boolean;
 }
 
 interface Path {
@@ -36,12 +43,26 @@ function measureColumns(strip: InkStrip): number[] {
   return columns.map((ink) => ink / stroke);
 }
 
+function flagWideSpans(
+  spans: readonly LetterSpan[],
+  relativeWidths: readonly number[],
+): LetterSegment[] {
+  const units = spans.map(
+    ({ left, right }, index) => (right - left) / (relativeWidths[index] ?? 1),
+  );
+  const unit = getQuantile(units, 0.5);
+  return spans.map((span, index) => ({
+    ...span,
+    isTooWide: (span.right - span.left) / unit > (relativeWidths[index] ?? 1) + MAX_WIDTH_ERROR,
+  }));
+}
+
 /**
  * Locates each glyph in the strip. The model places a glyph only to within half a letter, too
  * roughly to tell ÍA from IÁ, so dynamic programming chooses the cuts that cross the least ink
  * while leaving each letter near its position and its usual width.
  */
-export function segmentLetters(strip: InkStrip, glyphs: readonly Glyph[]): LetterSpan[] {
+export function segmentLetters(strip: InkStrip, glyphs: readonly Glyph[]): LetterSegment[] {
   const columns = measureColumns(strip);
   const hasInk = (x: number): boolean => (columns[x] ?? 0) > 0.6;
   const centers = glyphs.map(({ x }) => x / strip.scale + strip.width / 2);
@@ -85,5 +106,5 @@ export function segmentLetters(strip: InkStrip, glyphs: readonly Glyph[]): Lette
       return { cut, cost: best.cost + getCutCost(cut), spans };
     });
   });
-  return maxBy(paths, ({ cost }) => -cost)?.spans ?? [];
+  return flagWideSpans(maxBy(paths, ({ cost }) => -cost)?.spans ?? [], widths);
 }

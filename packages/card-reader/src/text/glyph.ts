@@ -39,13 +39,10 @@ export function getMinConfidence(distributions: readonly Distribution[] = []): n
   return distributions.length > 0 ? Math.min(...distributions.map(getConfidence)) : 0;
 }
 
-/** Halves the confidence of the last glyph, for a line that may go on beyond it. */
-export function discountLastGlyph(glyphs: readonly Glyph[]): Glyph[] {
-  return glyphs.map((glyph, index) => {
-    if (index < glyphs.length - 1) return glyph;
-    const halves = Object.entries(glyph.distribution).map(
-      ([key, share]) => [key, share / 2] as const,
-    );
-    return { ...glyph, distribution: Object.fromEntries(halves) };
-  });
+/** Keeps a glyph from being trusted unless something else on the card confirms it. */
+export function discountGlyph(glyph: Glyph): Glyph {
+  const halves = Object.entries(glyph.distribution).map(
+    ([key, share]) => [key, share / 2] as const,
+  );
+  return { ...glyph, distribution: Object.fromEntries(halves) };
 }

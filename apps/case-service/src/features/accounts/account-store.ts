@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@voter/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { buildIdArray } from '../../infra/database/batching';
 import type { Database } from '../../infra/database/database';
 import type { AccountRow } from '../../infra/database/tables/accounts';
 import type { Sealer } from '../../infra/sealing/sealer';
 
 type SealedField = 'email' | 'phone' | 'push-token';
+
+export interface SealedPhone {
+  accountId: string;
+  sealed: Buffer;
+}
 
 /** Gives the id of the account of `authUserId`. `email` and `locale` apply only to a new one. */
 export async function findOrCreateAccount(
@@ -19,7 +25,7 @@ export async function findOrCreateAccount(
     .values({
       id,
       auth_user_id: authUserId,
-      sealed_email: sealField(sealer, id, 'email', email),
+      sealed_email: sealAccountField(sealer, id, 'email', email),
       locale,
     })
     .onConflict((conflict) => conflict.column('auth_user_id').doNothing())
@@ -123,7 +129,7 @@ export async function assignPushToken(
     .updateTable('accounts')
     .set({
       push_token_hash: hash,
-      sealed_push_token: sealField(sealer, id, 'push-token', pushToken),
+      sealed_push_token: sealAccountField(sealer, id, 'push-token', pushToken),
     })
     .where('id', '=', id)
     .execute();
@@ -150,13 +156,22 @@ export async function clearPushToken(database: Database, id: string): Promise<vo
     .execute();
 }
 
-/** Returns the account's id, and no row after erasure. */
-export function buildPhoneUpdate(sealer: Sealer, id: string, phone: string): RawBuilder<unknown> {
-  const sealedPhone = sealField(sealer, id, 'phone', phone);
-  return sql`update accounts set sealed_phone = ${sealedPhone} where id = ${id} returning id`;
+/** Returns the id of each account, and no row for an erased one. */
+export function buildPhoneUpdate(phones: SealedPhone[]): RawBuilder<unknown> {
+  const ids = buildIdArray(phones.map(({ accountId }) => accountId));
+  return sql`
+    update accounts
+    set sealed_phone = (${phones.map(({ sealed }) => sealed)}::bytea[])[array_position(${ids}, id)]
+    where id = any(${ids}) returning id
+  `;
 }
 
-function sealField(sealer: Sealer, id: string, field: SealedField, value: string): Buffer {
+export function sealAccountField(
+  sealer: Sealer,
+  id: string,
+  field: SealedField,
+  value: string,
+): Buffer {
   return sealer.sealJson(`account-${field}:${id}`, value);
 }
 

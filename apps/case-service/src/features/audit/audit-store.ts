@@ -1,6 +1,7 @@
 import type { AuditAction } from '@voter/contract';
-import { sql, type RawBuilder } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../infra/database/database';
+import type { Tables } from '../../infra/database/tables';
 import { getPrincipalId, type Call } from '../../infra/http/principal';
 
 /** Holds ids and codes, never personal data. */
@@ -11,6 +12,8 @@ export interface AuditEvent {
   subjectId?: string;
 }
 
+export type NewAuditRow = Insertable<Tables['audit_entries']>;
+
 type AuditedCall = Pick<Call, 'actor' | 'now'>;
 
 /** For a write, pass its transaction, so that the change and its entry commit together. */
@@ -19,16 +22,19 @@ export async function recordAudit(
   call: AuditedCall,
   event: AuditEvent,
 ): Promise<void> {
-  await buildAuditInsert(call, event).execute(database);
+  await database.insertInto('audit_entries').values(toAuditRow(call, event)).execute();
 }
 
-export function buildAuditInsert(
+export function toAuditRow(
   { actor, now }: AuditedCall,
   { action, requestId, subjectId }: AuditEvent,
-): RawBuilder<unknown> {
-  const actorId = actor.kind === 'system' ? null : getPrincipalId(actor);
-  return sql`
-    insert into audit_entries (at, action, actor_type, actor_id, request_id, subject_id)
-    values (${now}, ${action}, ${actor.kind}, ${actorId}, ${requestId ?? null}, ${subjectId ?? null})
-  `;
+): NewAuditRow {
+  return {
+    at: now,
+    action,
+    actor_type: actor.kind,
+    actor_id: actor.kind === 'system' ? null : getPrincipalId(actor),
+    request_id: requestId ?? null,
+    subject_id: subjectId ?? null,
+  };
 }

@@ -91,7 +91,11 @@ function isVisibleTo(request: StoredRequest, actor: Actor): boolean {
   return actor.kind !== 'applicant' || actor.accountId === request.accountId;
 }
 
-function applyChange(request: StoredRequest, change: RequestChange, now: Date): StoredRequest {
+export function applyChange(
+  request: StoredRequest,
+  change: RequestChange,
+  now: Date,
+): StoredRequest {
   const { updates, statusNote: note = null, keepsVersion } = change;
   // A call can arrive first and get the lock second. The timeline must still run forwards.
   const at = new Date(Math.max(now.getTime(), Date.parse(request.updatedAt))).toISOString();

@@ -1,5 +1,6 @@
 import type { Locale } from '@voter/rules';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { buildIdArray, createBatchedQuery } from '../../infra/database/batching';
 import { getViolatedConstraint, type Database } from '../../infra/database/database';
 import type { Tables } from '../../infra/database/tables';
 import { refuse, type Refusal } from '../../infra/refusal';
@@ -12,6 +13,10 @@ export interface OwnRequest {
   request: StoredRequest;
   locale: Locale;
 }
+
+type OwnRow = OpenableRow & { locale: Locale };
+
+const findOwnRow = createBatchedQuery(listOwnRows);
 
 /** Starts a query for rows to pass to `openRequest`. It skips requests erased by retention. */
 export function selectRequests(
@@ -61,15 +66,29 @@ export async function findOwnRequest(
   accountId: string,
   id: string,
 ): Promise<OwnRequest | null> {
-  // Plain SQL, because the query builder would cost as much as the rest of this busiest read.
-  const {
-    rows: [row],
-  } = await sql<OpenableRow & { locale: Locale }>`
-    select requests.id, sealed, claim_staff_id, claim_expires_at, locale
-    from requests join accounts on accounts.id = account_id
-    where requests.id = ${id} and account_id = ${accountId} and sealed is not null
-  `.execute(database);
+  const row = await findOwnRow(database, { accountId, id });
   return row ? { request: await openRequest(sealer, row), locale: row.locale } : null;
+}
+
+async function listOwnRows(
+  database: Database,
+  keys: readonly { accountId: string; id: string }[],
+): Promise<(OwnRow | null)[]> {
+  // The limit keeps the planner from joining by a scan of the tables while they are small.
+  const { rows } = await sql<OwnRow | { id: null }>`
+    select own.* from unnest(
+      ${buildIdArray(keys.map(({ id }) => id))},
+      ${buildIdArray(keys.map(({ accountId }) => accountId))}
+    ) with ordinality as key (id, account_id)
+    left join lateral (
+      select requests.id, sealed, claim_staff_id, claim_expires_at, locale
+      from requests join accounts on accounts.id = requests.account_id
+      where requests.id = key.id and requests.account_id = key.account_id and sealed is not null
+      limit 1
+    ) as own on true
+    order by ordinality
+  `.execute(database);
+  return rows.map((row) => (row.id === null ? null : row));
 }
 
 /** Newest first. */

@@ -16,7 +16,8 @@ import { checkConsent } from '../accounts/check-account';
 import { matchDocuments } from './match-documents';
 import { findOwnRequest } from './request-store';
 import type { StoredDocument, StoredRequest } from './stored-request';
-import { findSubmissionFacts, insertSubmission, type SubmissionFacts } from './submission-store';
+import { findSubmissionFacts, type SubmissionFacts } from './submission-facts-store';
+import { insertSubmission } from './submission-store';
 
 const FIRST_VERSION = 1;
 const MAX_ATTEMPTS = 3;
@@ -38,16 +39,12 @@ export async function submitRequest(
   if (isRefusal(draft)) return draft;
 
   const { accountId } = call.actor;
-  const selection = {
-    accountId,
-    requestId: draft.id,
-    mediaIds: Object.values(draft.content.mediaIds),
-  };
+  const draftKey = { accountId, requestId: draft.id, electionId: draft.election.id };
   const currentElection = await elections.findCurrentElection();
 
   // An insert that loses a race writes nothing, and the next attempt's facts say what happened.
   for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt += 1) {
-    const facts = await findSubmissionFacts(database, selection, draft.election.id);
+    const facts = await findSubmissionFacts(database, draftKey);
     if (!facts) return refuse('unauthenticated');
     if (facts.isIdTaken) {
       const existing = await findOwnRequest(database, sealer, accountId, draft.id);
@@ -106,7 +103,7 @@ function hashDraft({ election, modality, content: { mediaIds, ...fields } }: Dra
   return hash('sha256', JSON.stringify([election.id, modality, fields, orderedMediaIds]), 'base64');
 }
 
-function createRequest(
+export function createRequest(
   draft: Draft,
   documents: StoredDocument[],
   { actor, now }: Call<ApplicantPrincipal>,

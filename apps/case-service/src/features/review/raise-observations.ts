@@ -41,7 +41,10 @@ export function raiseObservations(
   );
 }
 
-function createObservation(input: Body['observations'][number], now: Date): StoredObservation {
+export function createObservation(
+  input: Body['observations'][number],
+  now: Date,
+): StoredObservation {
   return {
     id: randomUUID(),
     target: input.target,

@@ -8,7 +8,7 @@ interface Identity {
   passwordHash: string | null;
 }
 
-function hashEmail(sealer: Sealer, email: string): Buffer {
+export function hashIdentityEmail(sealer: Sealer, email: string): Buffer {
   return sealer.hash('identity-email', email);
 }
 
@@ -20,7 +20,7 @@ export async function findIdentity(
   const row = await database
     .selectFrom('identities')
     .select(['auth_user_id as authUserId', 'sealed_password_hash as sealed'])
-    .where('email_hash', '=', hashEmail(sealer, email))
+    .where('email_hash', '=', hashIdentityEmail(sealer, email))
     .executeTakeFirst();
   if (!row) return null;
   const { authUserId, sealed } = row;
@@ -34,7 +34,7 @@ export async function lockEmail(
   sealer: Sealer,
   email: string,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(${hashEmail(sealer, email).readBigInt64BE()})`.execute(
+  await sql`select pg_advisory_xact_lock(${hashIdentityEmail(sealer, email).readBigInt64BE()})`.execute(
     transaction,
   );
 }
@@ -47,7 +47,7 @@ export async function insertIdentity(
 ): Promise<void> {
   await database
     .insertInto('identities')
-    .values({ auth_user_id: authUserId, email_hash: hashEmail(sealer, email) })
+    .values({ auth_user_id: authUserId, email_hash: hashIdentityEmail(sealer, email) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -32,7 +32,7 @@ function findGradients(image: GrayImage): GrayImage {
   return { ...image, pixels: gradients };
 }
 
-/** Near 1 if edges are as steep in a large copy as in a small one, and near 1/4 if they are blurred. */
+/** Near 1 if edges are as steep in a large copy as in a small one, and near 1/4 if blurred. */
 function measureSharpness(photo: Photo, thumbnail: GrayImage): number {
   const measureEdges = (image: GrayImage): number =>
     getLuminanceQuantile(findGradients(image), 0.999);

@@ -27,7 +27,7 @@ function isComplete({ front, mrz }: SideReading): boolean {
   return mrz ? scoreMrz(mrz) >= COMPLETE_MRZ_SCORE : front !== undefined && isFrontComplete(front);
 }
 
-/** Reads whichever side the photo shows, trying `expectedSide` first and cheap views before costly ones. */
+/** Reads whichever side the photo shows, trying `expectedSide` first. */
 export async function readSide(
   image: GrayImage,
   expectedSide: CardSide,

@@ -42,8 +42,8 @@ function toMrzVote(number: MrzNumber | undefined, length: number): Vote {
 }
 
 /**
- * `statements` are readings of the field itself, and each confident one must agree for the result to
- * be sure. `hints` come from the codes, which keep old values when a person's record is corrected.
+ * `statements` are readings of the field itself; the result is sure only if they all agree.
+ * `hints` come from the codes, which may keep old values after a record is corrected.
  */
 function countVotes(
   statements: readonly Vote[],

@@ -38,7 +38,7 @@ function invertInPlace(image: GrayImage): GrayImage {
   return image;
 }
 
-/** A morphological closing: erases dark strokes thinner than `2 * radius` and keeps wider shapes. */
+/** A morphological closing: erases dark strokes thinner than `2 * radius`. */
 export function closeImage(image: GrayImage, radius: number): GrayImage {
   return invertInPlace(dilateImage(invertInPlace(dilateImage(image, radius)), radius));
 }

@@ -24,7 +24,7 @@ const CAP_HEIGHT_PER_CORE_HEIGHT = 1.5;
 const MAX_WORD_GAP = 0.6;
 const MAX_JOINED_LENGTH = 40;
 
-/** The detector marks only the core of a line; this gives the box of its capitals, in input pixels. */
+/** The detector marks only the core of a line; this gives the box of its capitals. */
 function expandCore(core: Component): Box {
   const moments = measureMoments(core);
   const isOriented =

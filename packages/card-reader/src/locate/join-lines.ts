@@ -21,7 +21,7 @@ export function extendLine(line: Box, other: Box): Box {
   };
 }
 
-/** Joins the collinear `fragments` that are at most `maxGap` apart. Both limits are in cap heights. */
+/** Joins collinear `fragments` at most `maxGap` apart. Both limits are in cap heights. */
 export function joinLines(fragments: readonly Box[], maxGap: number, maxLength: number): Box[] {
   function continuesLine(line: Box, fragment: Box): boolean {
     const offset = toBoxOffset(line, fragment);

@@ -4,7 +4,7 @@ import { FRONT_TEXT_WIDTH_IN_CAP_HEIGHTS, type TextRegion } from './text-regions
 const MAX_REGION_COUNT = 3;
 const FRAME_INPUT_LONG_SIDE = 800;
 
-/** A part of the photo on which to run the detector, at `scale` photo pixels for each input pixel. */
+/** A part of the photo for the detector, at `scale` photo pixels for each input pixel. */
 export interface View {
   box: Box;
   scale: number;
@@ -53,7 +53,7 @@ export function widenView(region: TextRegion, frame: Box): View {
   return frameRegion(region, frame, WIDE_FRAMING);
 }
 
-/** The views in which to look for a card, in order: each likely region, then the whole frame both ways. */
+/** Where to look for a card, in order: each likely region, then the whole frame both ways. */
 export function listViews(regions: readonly TextRegion[], frame: Box): View[] {
   const regionViews = [
     ...regions

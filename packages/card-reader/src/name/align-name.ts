@@ -7,7 +7,7 @@ const WORD_SPLIT_COST = 1;
 const MIN_PROBABILITY = 0.005;
 
 /** One step of an alignment. An absent index means that the source has nothing there. */
-export interface AlignedPair {
+interface AlignedPair {
   printedIndex?: number;
   mrzIndex?: number;
 }

@@ -18,7 +18,7 @@ export interface InkStrip extends GrayImage {
   scale: number;
 }
 
-/** The mean darkness, from 0 to 1, of columns `left` to `right` and rows `top` to `bottom` (exclusive). */
+/** The mean darkness, from 0 to 1, of a rectangle. `right` and `bottom` are exclusive. */
 export function measureInk(
   { pixels, width }: GrayImage,
   left: number,

@@ -1,6 +1,6 @@
 import { foldText } from '@voter/rules';
 
-/** The two letters that a voter key takes from a word: its initial and its first inner consonant. */
+/** What a voter key takes from a word: its initial and its first inner consonant. */
 export function getKeyLetters(word: string): string {
   const letters = foldText(word.replaceAll('Ñ', 'X'));
   return letters.charAt(0) + (/[^AEIOU ]/.exec(letters.slice(1))?.[0] ?? 'X');

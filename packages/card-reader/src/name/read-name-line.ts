@@ -52,7 +52,7 @@ function detectSpace(extraGap: number, spaceProbability: number): Estimate<boole
   return { value: extraGap + spaceProbability > 1.4 * MIN_WORD_GAP, isSure: false };
 }
 
-/** A period ends an abbreviation such as MA., and other signs join two letters. The rest are specks. */
+/** A period ends an abbreviation (MA.) and other signs join letters. The rest are specks. */
 function removeSpecks(letters: readonly NameLetter[]): NameLetter[] {
   let wordLength = 0;
   return letters.filter(({ distribution, startsWord }, index) => {

@@ -92,7 +92,7 @@ function countDisputed(letters: readonly MergedLetter[]): number {
   return letters.filter(({ isDisputed }) => isDisputed).length;
 }
 
-/** Merges the lines that are the name. A third line that the zone wholly lacks is something else. */
+/** Drops a third line, or all lines, where the zone shows that they are not the name. */
 function mergeLines(lines: readonly NameLetter[][], mrz: MrzName): MergedLetter[] {
   const letters = mergeLetters(lines.flat(), mrz);
   if (!mrz.isWhole) return lines.length > 1 ? letters : [];

@@ -2,7 +2,7 @@ export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 export const DIGITS = '0123456789';
 export const FILLER = '<';
 /** Stands in a text for a position about which nothing is known. */
-export const UNKNOWN = '?';
+const UNKNOWN = '?';
 
 /** The probability of each character at one position. Missing mass means "none of these". */
 export type Distribution = Readonly<Record<string, number>>;

@@ -6,6 +6,10 @@ const STORAGE_PERMISSION = 'android.permission.WRITE_EXTERNAL_STORAGE';
 
 const applicationId = process.env.APP_ID ?? 'org.example.registrovoto';
 
+// Links in the service's e-mails open the app. Both platforms verify them over HTTPS only.
+const serviceUrl = process.env.EXPO_PUBLIC_SERVICE_URL;
+const linkHosts = serviceUrl?.startsWith('https://') ? [new URL(serviceUrl).hostname] : [];
+
 const names = { es: 'Registro para votar', en: 'Voter Registration' };
 const permissionReasons = {
   es: {
@@ -40,6 +44,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: {
       ...permissionReasons.es,
       CFBundleDevelopmentRegion: 'es',
@@ -58,6 +63,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ACCENT_COLOR,
     },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/app/requests/' },
+    })),
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -5,7 +5,9 @@ let config;
 
 // Introspection runs every config plugin, including those that modules add by themselves.
 beforeAll(async () => {
-  config = JSON.parse(await runExpo('production', ['config', '--type', 'introspect', '--json']));
+  const environment = { EXPO_PUBLIC_SERVICE_URL: 'https://registro.example.org' };
+  const cliArguments = ['config', '--type', 'introspect', '--json'];
+  config = JSON.parse(await runExpo('production', cliArguments, environment));
 });
 
 const getInfoPlist = () => config._internal.modResults.ios.infoPlist;
@@ -59,4 +61,17 @@ test('both platforms open registrovoto links', () => {
     $: { 'android:scheme': 'registrovoto' },
   });
   expect(getInfoPlist().CFBundleURLTypes[0].CFBundleURLSchemes).toContain('registrovoto');
+});
+
+test("both platforms claim the service's links to requests", () => {
+  const intentFilters = getManifest().application[0].activity[0]['intent-filter'];
+  const verifiedFilter = intentFilters.find((filter) => filter.$?.['android:autoVerify']);
+  expect(verifiedFilter.data[0].$).toEqual({
+    'android:scheme': 'https',
+    'android:host': 'registro.example.org',
+    'android:pathPrefix': '/app/requests/',
+  });
+  expect(config._internal.modResults.ios.entitlements).toMatchObject({
+    'com.apple.developer.associated-domains': ['applinks:registro.example.org'],
+  });
 });

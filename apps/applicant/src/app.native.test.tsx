@@ -157,7 +157,15 @@ test('signing out and deleting the draft leaves nothing of the person in storage
   await pressControl(t('newRequest:exit'));
   await pressControl(t('home:settings'));
   await pressControl(t('settings:signOut.label'));
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
   await pressControl(t('settings:signOut.deleteDraft'));
+  // Revocation is the last step of a sign-out, and must not outlive the test.
+  await waitFor(() =>
+    expect(fetchSpy).toHaveBeenCalledWith(
+      expect.stringContaining('/auth/revoke'),
+      expect.anything(),
+    ),
+  );
 
   await waitFor(async () => {
     expect((await phone.storage.listKeys()).sort()).toEqual([

@@ -11,7 +11,7 @@ import type { Result } from './result';
 import { retryTransientFailures } from './retry';
 import { runWithWatchdog, type Watchdog } from './watchdog';
 
-export interface ClientOptions extends TokenSource {
+interface ClientOptions extends TokenSource {
   /** Without a trailing slash; empty for the page's own origin. */
   baseUrl: string;
   /** Makes idempotency keys. It is handed in because Hermes has no global `crypto`. */
@@ -19,7 +19,7 @@ export interface ClientOptions extends TokenSource {
 }
 
 /** Sends the multipart body, which each platform does in its own way to observe progress. */
-export type UploadTransport = (
+type UploadTransport = (
   url: string,
   headers: Record<string, string>,
   watchdog: Watchdog,

@@ -13,7 +13,7 @@ type InputPart<Name extends EndpointName, Key extends 'params' | 'query' | 'body
     ? Partial<Record<Key, never>>
     : Record<Key, InputOf<Name, Key>>;
 
-export type CallInput<Name extends EndpointName> = CallOptions &
+type CallInput<Name extends EndpointName> = CallOptions &
   InputPart<Name, 'params'> &
   InputPart<Name, 'query'> &
   InputPart<Name, 'body'>;

@@ -1,5 +1,5 @@
 export { createClient, type Client } from './client';
-export type { CallArguments, CallInput } from './endpoint-call';
+export type { CallArguments } from './endpoint-call';
 export { createOAuthClient, type OAuthClient, type TokenResponse } from './oauth-client';
 export type { HttpResponse } from './responses';
 export * from './result';

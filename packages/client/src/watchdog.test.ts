@@ -34,3 +34,10 @@ test("the caller's abort is not reported as a timeout", async () => {
   controller.abort();
   expect(await result).toEqual(fail('aborted'));
 });
+
+test('a transfer can ask for a longer timeout', () => {
+  const { watchdog } = startEndlessTransfer();
+  watchdog.reset(60_000);
+  vi.advanceTimersByTime(59_999);
+  expect(watchdog.signal.aborted).toBe(false);
+});

@@ -5,7 +5,7 @@ const TIMEOUT_MS = 15_000;
 export interface Watchdog {
   signal: AbortSignal;
   /** Restarts the timeout. A transfer calls it whenever it makes progress. */
-  reset: () => void;
+  reset: (timeoutMs?: number) => void;
 }
 
 /** Aborts `transfer` after 15 s without progress, and converts its rejection to a failure. */
@@ -16,9 +16,9 @@ export async function runWithWatchdog<Value>(
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let timer = setTimeout(abort, TIMEOUT_MS);
-  const reset = (): void => {
+  const reset = (timeoutMs = TIMEOUT_MS): void => {
     clearTimeout(timer);
-    timer = setTimeout(abort, TIMEOUT_MS);
+    timer = setTimeout(abort, timeoutMs);
   };
 
   if (callerSignal?.aborted) abort();

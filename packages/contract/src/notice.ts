@@ -19,3 +19,6 @@ export const noticeSchema = z.object({
   push: deliverySchema,
 });
 export type Notice = z.infer<typeof noticeSchema>;
+
+/** The `screen` in a push message's data: where a tap leads. */
+export type PushScreen = 'RequestDetail' | 'Observations' | 'EditRequest';

@@ -1,7 +1,7 @@
 import { createApplicantApp } from '../../support/browser/applicant-app';
 import { signInToApp } from '../../support/browser/sign-in';
 import { createPdf } from '../../support/files';
-import { closeAndReopenApp, expect, expectOneCompleteRequest, test } from './fixtures';
+import { closeAndReopenApp, expect, expectOneCompleteRequest, signOut, test } from './fixtures';
 
 const WEAK_LINK = { latency: 400, downloadThroughput: 400_000 / 8, uploadThroughput: 400_000 / 8 };
 const FULL_SPEED = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
@@ -91,6 +91,37 @@ test('closed before a lost reply is recovered, the app shows the request and no 
 
   await expect(tab.getText(app.t('home:nextAction.submitted'))).toBeVisible();
   await expect(tab.getButton(app.t('home:draft.continue'))).toHaveCount(0);
+  await expectOneCompleteRequest(session, app);
+});
+
+test('signing out cannot delete a draft whose submission has no answer', async ({ app, page }) => {
+  await app.advanceTo('Review');
+  await dropRequestReplies(page, { isDelivered: false });
+  await submitWithoutAnswer(app);
+
+  await page.goto('/app/');
+  await signOut(app);
+
+  await expect(app.getButton(app.t('settings:signOut.keepDraft'))).toBeVisible();
+  await expect(app.getButton(app.t('settings:signOut.deleteDraft'))).toHaveCount(0);
+});
+
+test('a file that failed on a dead link counts as attached, and goes up with the submission', async ({
+  app,
+  page,
+  session,
+}) => {
+  await app.advanceTo('Documents');
+  await app.attachFile('address_proof', await createPdf());
+  await app.waitForUpload('address_proof');
+  await page.route('/uploads', (route) => route.abort());
+  await app.signOnScreen();
+  await expect(app.getSlot('signature')).toContainText(app.t('documents:states.failed'));
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await app.leaveScreen('Documents');
+  await app.leaveScreen('Review');
+
   await expectOneCompleteRequest(session, app);
 });
 

@@ -32,6 +32,11 @@ export const initialDeviceState: DeviceState = {
   pushToken: null,
 };
 
+export interface Grant {
+  code: string;
+  codeVerifier: string;
+}
+
 export type SignInState = 'idle' | 'pending' | 'unavailable' | 'failed';
 
 /** What exists whether or not anyone is signed in. */
@@ -43,6 +48,8 @@ export interface DeviceScope {
   deviceState: SealedStore<DeviceState>;
   election: SnapshotStore<CurrentElection>;
   signInState: StoreApi<SignInState>;
+  /** Spares the person a new e-mailed code when the service was unreachable after the redirect. */
+  unredeemedGrant: StoreApi<Grant | null>;
   /** Never stored, so that going on with an expired session's draft ends when the app closes. */
   isContinuingWithDraft: StoreApi<boolean>;
 }
@@ -61,6 +68,7 @@ export async function openDeviceScope(device: Device): Promise<DeviceScope> {
     deviceState,
     election,
     signInState: createStore<SignInState>(() => 'idle'),
+    unredeemedGrant: createStore<Grant | null>(() => null),
     isContinuingWithDraft: createStore<boolean>(() => false),
   };
 }

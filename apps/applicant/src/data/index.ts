@@ -1,5 +1,3 @@
-export type { AttachmentRefusal } from './attachments/attach-file';
-export type { Slot, UploadFailureCode } from './attachments/attachment-reducer';
 export {
   useAttachedKinds,
   useAttachment,
@@ -14,13 +12,12 @@ export { useCardReading, type CardReadingStatus } from './drafts/use-card-readin
 export { useDraft, useDraftActions, useDraftValue } from './drafts/use-draft';
 export { useSubmission } from './drafts/use-submission';
 export { usePendingLink } from './notices/pending-link';
-export type { RequestLink } from './notices/request-link';
 export { usePush } from './notices/use-push';
 export { useAccount } from './queries/use-account';
 export { useElection, useNow } from './queries/use-election';
 export type { Query } from './queries/use-query';
 export { useRequest, useRequests } from './queries/use-requests';
-export { useCorrection, type CorrectionControls } from './requests/use-correction';
+export { useCorrection } from './requests/use-correction';
 export { useRequestActions } from './requests/use-request-actions';
 export { useDevice, useIsOnline } from './scope-context';
 export { useAccountActions } from './session/use-account-actions';

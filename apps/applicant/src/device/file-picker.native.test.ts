@@ -1,6 +1,7 @@
 import { fail, succeed } from '@voter/client';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { Paths, files, resetFileSystem } from '../../test/fake-file-system';
 import { picker } from './file-picker';
 
@@ -64,3 +65,10 @@ test.each([null, { code: 'ERR', message: 'Failed' }])(
     expect(await picker.recoverPhoto()).toEqual(fail('cancelled'));
   },
 );
+
+test('a document is copied only where the system has not copied it already', async () => {
+  arrangeSelection(getDocumentAsync);
+  await picker.pickFile('files');
+  const copyToCacheDirectory = Platform.select({ ios: false, android: true });
+  expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory });
+});

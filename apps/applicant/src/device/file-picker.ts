@@ -2,6 +2,7 @@ import { fail, succeed, type Result } from '@voter/client';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { Bytes, FilePicker, FileSource, PickFailureCode } from './device';
 import { MAX_PICKED_FILE_BYTES } from './photo-settings';
 import { readAndDeleteFile } from './temporary-files';
@@ -17,7 +18,8 @@ const imageOptions: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', qua
 const launchers: Record<FileSource, () => Promise<Selection>> = {
   camera: () => ImagePicker.launchCameraAsync(imageOptions),
   library: () => ImagePicker.launchImageLibraryAsync(imageOptions),
-  files: () => getDocumentAsync({ copyToCacheDirectory: true }),
+  // iOS hands over a copy already, which a second copy would leave behind.
+  files: () => getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'android' }),
 };
 
 export const picker: FilePicker = {

@@ -51,7 +51,7 @@ test('a value restored without its key counts as absent', async () => {
 test('a full disk fails the write and keeps the previous value', async () => {
   await writeText('draft', 'old');
   Paths.availableDiskSpace = 5;
-  await expect(writeText('draft', 'new')).rejects.toThrow('No space');
+  await expect(writeText('draft', 'new')).rejects.toThrow('Incomplete write');
   expect(await readText('draft')).toBe('old');
 });
 

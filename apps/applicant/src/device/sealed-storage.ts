@@ -4,14 +4,17 @@ import * as SecureStore from 'expo-secure-store';
 import type { Bytes, SealedStorage } from './device';
 import { runExclusive } from './locks';
 
+// The class's factories give its base class, which expo-crypto does not export.
+type SealingKey = Awaited<ReturnType<typeof AESEncryptionKey.generate>>;
+
 const KEYCHAIN_ITEM = 'sealing-key';
 const REPLACEMENT_SUFFIX = '.replacement';
 
 export function createSealedStorage(): SealedStorage {
   // Resolved at each start, because iOS moves the app's container at every update.
   const directory = new Directory(Paths.document, 'sealed-v1');
-  let sealingKey: AESEncryptionKey | undefined;
-  const getSealingKey = async (): Promise<AESEncryptionKey> =>
+  let sealingKey: SealingKey | undefined;
+  const getSealingKey = async (): Promise<SealingKey> =>
     (sealingKey ??= await runExclusive(KEYCHAIN_ITEM, loadOrCreateKey));
 
   const locateFiles = (key: string): [current: File, replacement: File] => [
@@ -36,6 +39,8 @@ export function createSealedStorage(): SealedStorage {
       directory.create({ idempotent: true });
       try {
         replacement.write(combined);
+        // On a full disk, Android writes what fits and reports no error.
+        if (replacement.size !== combined.length) throw new Error(`Incomplete write of ${key}`);
       } catch (error) {
         if (replacement.exists) replacement.delete();
         throw error;
@@ -59,7 +64,7 @@ export function createSealedStorage(): SealedStorage {
  * The keychain holds only this key, so although it survives a reinstall, no session does. The key
  * never leaves the device, which makes the files in an iCloud backup unreadable elsewhere.
  */
-async function loadOrCreateKey(): Promise<AESEncryptionKey> {
+async function loadOrCreateKey(): Promise<SealingKey> {
   const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
   const storedKey = await SecureStore.getItemAsync(KEYCHAIN_ITEM, options);
   if (storedKey) return AESEncryptionKey.import(storedKey, 'base64');
@@ -69,11 +74,7 @@ async function loadOrCreateKey(): Promise<AESEncryptionKey> {
   return key;
 }
 
-async function unseal(
-  combined: Bytes,
-  sealingKey: AESEncryptionKey,
-  key: string,
-): Promise<Bytes | null> {
+async function unseal(combined: Bytes, sealingKey: SealingKey, key: string): Promise<Bytes | null> {
   const additionalData = new TextEncoder().encode(key);
   try {
     const sealed = AESSealedData.fromCombined(combined);

@@ -15,7 +15,7 @@ export interface AttachedFile extends Slot {
   uploadKey: string;
 }
 
-export type UploadFailureCode = FailureCode | 'file_missing';
+type UploadFailureCode = FailureCode | 'file_missing';
 
 export type UploadOutcome =
   | { state: 'uploaded'; mediaId: string; warnings: PhotoWarningCode[] }
@@ -50,9 +50,7 @@ export function reduceAttachments(attachments: Attachment[], event: AttachmentEv
         .filter((attachment) => attachment.state === 'failed' && isInSlot(attachment, event.slot))
         .reduce(enqueueFile, attachments);
     case 'resumed':
-      return attachments
-        .filter((attachment) => attachment.state === 'failed' && isResumable(attachment.code))
-        .reduce(enqueueFile, attachments);
+      return attachments.filter(isResumable).reduce(enqueueFile, attachments);
     case 'media_lost':
       return attachments
         .filter((attachment) => attachment.uploadKey === event.uploadKey)
@@ -73,7 +71,9 @@ function isInSlot(attachment: Slot, slot: Slot): boolean {
   return attachment.requestId === slot.requestId && attachment.kind === slot.kind;
 }
 
-/** Whether the failure was the connection's or the session's, and not the file's. */
-function isResumable(code: UploadFailureCode): boolean {
+/** Whether the upload failed because of the connection or the session, and not the file. */
+export function isResumable(attachment: Attachment): boolean {
+  if (attachment.state !== 'failed') return false;
+  const { code } = attachment;
   return isTransient(code) || code === 'unauthenticated' || code === 'consent_required';
 }

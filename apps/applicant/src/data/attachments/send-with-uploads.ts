@@ -17,6 +17,7 @@ export async function sendWithUploads<Value>(
     return uploads.ok ? send(uploads.value) : uploads;
   }
 
+  dispatchAttachmentEvent(scope, { type: 'resumed' });
   const result = await attemptSend();
   if (result.ok || result.failure.code !== 'media_not_found') return result;
 
@@ -29,10 +30,12 @@ export async function sendWithUploads<Value>(
 
 function waitForUploads(scope: AccountScope, requestId: string): Promise<SendResult<MediaIds>> {
   return new Promise((resolve) => {
-    const unsubscribers = [scope.work, scope.uploadQueue].map((store) => store.subscribe(settle));
-    settle();
+    const unsubscribers = [scope.work, scope.uploadQueue].map((store) =>
+      store.subscribe(resolveIfFinished),
+    );
+    resolveIfFinished();
 
-    function settle(): void {
+    function resolveIfFinished(): void {
       const result = getUploadResult(scope, requestId);
       if (!result) return;
       for (const unsubscribe of unsubscribers) unsubscribe();

@@ -14,7 +14,7 @@ import {
   removeFile,
   type AttachmentRefusal,
 } from './attach-file';
-import type { AttachedFile, Attachment, Slot } from './attachment-reducer';
+import { isResumable, type AttachedFile, type Attachment, type Slot } from './attachment-reducer';
 
 /** Progress is never stored, so after a restart an interrupted upload is simply waiting. */
 export type AttachmentView = Attachment | (AttachedFile & { state: 'uploading'; progress: number });
@@ -78,11 +78,11 @@ export function useAttachment(slot: Slot): AttachmentControls {
   };
 }
 
-/** A file that waits for a connection counts as attached; one whose upload failed does not. */
+/** A file that can still go up counts as attached; one that the service refused does not. */
 export function useAttachedKinds(requestId: string): DocumentKind[] {
   return useWork((work) =>
     listAttachments(work, requestId)
-      .filter((attachment) => attachment.state !== 'failed')
+      .filter((attachment) => attachment.state !== 'failed' || isResumable(attachment))
       .map((attachment) => attachment.kind),
   );
 }

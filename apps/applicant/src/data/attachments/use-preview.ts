@@ -2,7 +2,6 @@ import { unwrapResult } from '@voter/client';
 import type { RequestDocument } from '@voter/contract';
 import { mimeTypes } from '@voter/rules';
 import { fromByteArray } from 'base64-js';
-import useSWR from 'swr';
 import useSWRImmutable from 'swr/immutable';
 import { downloadDocument } from '../requests/download-document';
 import { useAccountScope } from '../scope-context';
@@ -29,13 +28,11 @@ export function useAttachmentPreview(
 export function useDocumentPreview(document: RequestDocument | null | undefined): string | null {
   const { client } = useAccountScope();
   const image = document?.mime === mimeTypes.pdf ? null : document;
-  const { data } = useSWR<string | undefined>(
+  // A stored file never changes, so it is downloaded again only after a failure.
+  const { data } = useSWRImmutable(
     image && ['document-preview', image.mediaId],
-    // A stored file never changes, so a revalidation downloads it only if it is still missing.
-    async (): Promise<string | undefined> => {
-      if (!image || data) return data;
-      return createDataUri(image.mime, unwrapResult(await downloadDocument(client, image)));
-    },
+    async () =>
+      image && createDataUri(image.mime, unwrapResult(await downloadDocument(client, image))),
   );
   return data ?? null;
 }

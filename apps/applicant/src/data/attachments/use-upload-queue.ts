@@ -4,7 +4,11 @@ import type { AccountScope } from '../account-scope';
 import { useAccountScope, useIsOnline } from '../scope-context';
 import { useWork } from '../work/use-work';
 import { dispatchAttachmentEvent, readAttachedFile } from './attach-file';
-import type { Attachment, UploadOutcome } from './attachment-reducer';
+import { isResumable, type Attachment, type UploadOutcome } from './attachment-reducer';
+
+const RESUME_DELAY_MS = 30_000;
+/** Progress counts bytes handed to the socket, which a weak link takes long to drain. */
+const RESPONSE_TIMEOUT_MS = 60_000;
 
 /** Uploads waiting files one at a time, so that on a weak link each one finishes early. */
 export function useUploadQueue(): void {
@@ -21,6 +25,19 @@ export function useUploadQueue(): void {
     dispatchAttachmentEvent(scope, { type: 'resumed' });
     return () => scope.uploadQueue.setState({ isPaused: true });
   }, [scope, isRunning]);
+
+  // A link can be dead while the device reports a connection, and then no event marks its return.
+  const hasResumable = useWork(({ attachments }) => attachments.some(isResumable));
+  useEffect(() => {
+    if (!isRunning || !hasResumable) return;
+    const resumeUploads = (): void => dispatchAttachmentEvent(scope, { type: 'resumed' });
+    const timer = setTimeout(resumeUploads, RESUME_DELAY_MS);
+    const unsubscribe = scope.device.isForeground.subscribe(resumeUploads);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [scope, isRunning, hasResumable]);
 
   // Replacing or deleting the file changes the key, which aborts its upload.
   useEffect(() => {
@@ -70,7 +87,7 @@ async function uploadAttachment(
         file: { bytes, format },
         signal: watchdog.signal,
         onProgress(progress) {
-          watchdog.reset();
+          watchdog.reset(progress < 1 ? undefined : RESPONSE_TIMEOUT_MS);
           reportProgress(progress);
         },
       }),

@@ -1,11 +1,10 @@
 import type { RequestDocument, VoterRequest } from '@voter/contract';
-import { detectFileFormat, isAbroad } from '@voter/rules';
+import { detectFileFormat, fieldPaths, isAbroad } from '@voter/rules';
 import type { AccountScope } from '../account-scope';
 import { attachFile } from '../attachments/attach-file';
 import { getServerTime } from '../queries/use-election';
 import { downloadDocument } from '../requests/download-document';
 import { findAttachment } from '../work/unsent-work';
-import { findCardPhotos } from './card-photos';
 import { createDraft } from './draft';
 import { copyRequestFields } from './draft-fields';
 import { addDraft, updateDraft } from './update-draft';
@@ -17,21 +16,16 @@ export async function startDraftFrom(scope: AccountScope, request: VoterRequest)
   const requestId = scope.device.createId();
   const fields = copyRequestFields(request);
   const emptyDraft = createDraft(requestId, request.modality, getServerTime(scope));
-  addDraft(scope, { ...emptyDraft, step: 'modality', fields });
+  // Marked as touched, or reading the same photos again would undo earlier corrections.
+  addDraft(scope, { ...emptyDraft, step: 'modality', fields, touchedFields: [...fieldPaths] });
 
   const documents = request.documents.filter((document) => isReusable(document, request));
   await Promise.all(documents.map((document) => copyDocument(scope, requestId, document)));
 
   const work = scope.work.getState();
-  if (work.draft?.id !== requestId) return;
-  const photoIds = findCardPhotos(work)?.photoIds;
-  const hasProof = findAttachment(work, { requestId, kind: 'address_proof' }) !== null;
-  updateDraft(scope, (draft) => ({
-    ...draft,
-    provenAddress: hasProof ? fields.address : null,
-    // Reading the same photos again would undo the person's earlier corrections.
-    reading: photoIds ? { photoIds, fields: {}, unsure: [], advice: [] } : null,
-  }));
+  if (work.draft?.id === requestId && findAttachment(work, { requestId, kind: 'address_proof' })) {
+    updateDraft(scope, (draft) => ({ ...draft, provenAddress: fields.address }));
+  }
 }
 
 function isReusable(

@@ -30,9 +30,14 @@ describe('a card reading', () => {
     expect(card).toMatchObject({ cic, validityYear: '2030' });
   });
 
-  test('changes nothing after the step was confirmed', () => {
-    const confirmedDraft = { ...draft, isCardConfirmed: true };
-    expect(applyCardReading(confirmedDraft, 'photos', reading)).toBe(confirmedDraft);
+  test('gives only its advice after the step was confirmed', () => {
+    const advice = [{ side: 'back', code: 'same_side' }];
+    const result = applyCardReading({ ...draft, isCardConfirmed: true }, 'photos', {
+      ...reading,
+      advice,
+    });
+    expect(result.fields).toBe(draft.fields);
+    expect(result.reading).toMatchObject({ advice, unsure: [] });
   });
 
   test('of retaken photos clears what only the previous photos gave', () => {

@@ -82,7 +82,11 @@ export function applyContact(draft: Draft, account: Pick<Account, 'email' | 'pho
 }
 
 export function applyCardReading(draft: Draft, photoIds: string, reading: CardReading): Draft {
-  if (draft.isCardConfirmed) return draft;
+  if (draft.isCardConfirmed) {
+    // Nothing is filled in any more, but a bad photo still needs its advice.
+    const { advice } = reading;
+    return { ...draft, reading: { fields: {}, unsure: [], ...draft.reading, photoIds, advice } };
+  }
   // A value that only the previous photos gave is cleared: they may have shown another card.
   const values = readableFields
     .filter((field) => field in { ...draft.reading?.fields, ...reading.fields })

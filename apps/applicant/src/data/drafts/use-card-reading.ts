@@ -23,12 +23,11 @@ export function useCardReading(): CardReadingStatus {
   const isSignedIn = useSessionStatus() === 'signed_in';
   const photos = useWork(findCardPhotos);
   const reading = useWork(({ draft }) => draft?.reading);
-  const isConfirmed = useWork(({ draft }) => draft?.isCardConfirmed);
   const unsure = useWork(({ draft }) => (draft ? listUnsureFields(draft) : []));
 
   const sides = photos ? [photos.front, photos.back] : [];
   const isRead = !!reading && reading.photoIds === photos?.photoIds;
-  const isReadable = !isConfirmed && sides.every(({ format }) => format !== 'pdf');
+  const isReadable = sides.every(({ format }) => format !== 'pdf');
   const isDue = photos && !isRead && isReadable && sides.every(({ state }) => state === 'uploaded');
   const failure = useBackgroundTask(isDue ? ['card-reading', photos.photoIds] : null, () =>
     readCard(scope, photos),

@@ -28,11 +28,11 @@ export function usePendingLink(onOpen: (link: RequestLink) => void): void {
   const scope = useDeviceScope();
   const { status, needsConsent } = useSession();
   const pendingLink = useStore(scope.deviceState, (state) => state.pendingLink);
-  const openLink = useEffectEvent(onOpen);
+  const reportLink = useEffectEvent(onOpen);
 
   useEffect(() => {
     if (!pendingLink || status !== 'signed_in' || needsConsent) return;
     patchDeviceState(scope, { pendingLink: null });
-    openLink(pendingLink);
+    reportLink(pendingLink);
   }, [scope, pendingLink, status, needsConsent]);
 }

@@ -1,3 +1,5 @@
+import type { PushScreen } from '@voter/contract';
+
 export interface RequestLink {
   requestId: string;
   screen: 'detail' | 'observations' | 'edit';
@@ -17,7 +19,7 @@ export function parseRequestUrl(url: string): RequestLink | null {
 const screensByPushName = new Map<unknown, RequestLink['screen']>([
   ['Observations', 'observations'],
   ['EditRequest', 'edit'],
-]);
+] satisfies [PushScreen, RequestLink['screen']][]);
 
 /** A screen that this release does not know opens the request's detail. */
 export function parsePushData(data: unknown): RequestLink | null {

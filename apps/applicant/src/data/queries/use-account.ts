@@ -26,6 +26,8 @@ export function useUpdateAccount(): UpdateAccount {
       const snapshot = createSnapshot(result.value);
       account.update(() => snapshot);
       await mutate(getCacheKey(userId, 'account'), snapshot, { revalidate: false });
+      // Saved before the caller forgets the unsent change, or a restart would ask for it again.
+      await account.sync();
       return result;
     });
 }

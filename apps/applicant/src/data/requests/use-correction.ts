@@ -16,7 +16,7 @@ import { useAccountScope } from '../scope-context';
 import { removeRequestWork, type Correction } from '../work/unsent-work';
 import { useWork } from '../work/use-work';
 
-export interface CorrectionControls {
+interface CorrectionControls {
   /** The request's values, overlaid with what the person typed. */
   fields: DraftFields;
   replies: Correction['replies'];

@@ -1,6 +1,6 @@
 import { isTransient } from '@voter/client';
 import { jwtDecode } from 'jwt-decode';
-import { patchDeviceState, type DeviceScope, type SignInState } from '../device-scope';
+import { patchDeviceState, type DeviceScope, type Grant, type SignInState } from '../device-scope';
 import { createTokens, reduceSession } from './session';
 import { getLocale } from './use-locale';
 
@@ -8,6 +8,13 @@ export async function startSignIn(scope: DeviceScope): Promise<void> {
   const { device, oauth, deviceState, signInState } = scope;
   if (signInState.getState() === 'pending') return;
   signInState.setState('pending');
+
+  const grant = scope.unredeemedGrant.getState();
+  const outcome = grant && (await redeemGrant(scope, grant));
+  if (outcome && outcome !== 'failed') {
+    signInState.setState(outcome);
+    return;
+  }
 
   // Asking first keeps the person off the browser's own error page when the service is down.
   const discovery = await oauth.fetchDiscovery();
@@ -43,22 +50,22 @@ export async function completeSignIn(scope: DeviceScope, url: string): Promise<v
   const code = parameters.get('code');
   if (code) {
     scope.signInState.setState('pending');
-    scope.signInState.setState(await redeemCode(scope, code, pendingSignIn.codeVerifier));
+    scope.signInState.setState(
+      await redeemGrant(scope, { code, codeVerifier: pendingSignIn.codeVerifier }),
+    );
   } else {
     const hasCancelled = parameters.get('error') === 'access_denied';
     scope.signInState.setState(hasCancelled ? 'idle' : 'failed');
   }
 }
 
-async function redeemCode(
-  scope: DeviceScope,
-  code: string,
-  codeVerifier: string,
-): Promise<SignInState> {
+async function redeemGrant(scope: DeviceScope, grant: Grant): Promise<SignInState> {
   const { device, oauth, session } = scope;
   const { redirectUri } = device.signInBrowser;
-  const result = await oauth.redeemCode({ code, codeVerifier, redirectUri });
-  if (!result.ok) return isTransient(result.failure.code) ? 'unavailable' : 'failed';
+  const result = await oauth.redeemCode({ ...grant, redirectUri });
+  const isUnreachable = !result.ok && isTransient(result.failure.code);
+  scope.unredeemedGrant.setState(isUnreachable ? grant : null);
+  if (!result.ok) return isUnreachable ? 'unavailable' : 'failed';
 
   const tokens = createTokens(result.value);
   const userId = jwtDecode<{ sub: string }>(tokens.accessToken).sub;

@@ -7,6 +7,8 @@ import { deleteLocalData, signOut } from './sign-out';
 
 interface AccountActions {
   hasUnsentWork: boolean;
+  /** False while the outcome of a submission is unknown. */
+  canDeleteDraft: boolean;
   signOut: (choice: { keepDraft: boolean }) => Promise<void>;
   deleteLocalData: () => Promise<void>;
   exportAccount: () => Promise<ShareResult>;
@@ -15,9 +17,11 @@ interface AccountActions {
 
 export function useAccountActions(): AccountActions {
   const scope = useAccountScope();
+  const canDeleteDraft = useWork(({ draft }) => !draft?.isSubmissionPending);
   return {
     hasUnsentWork: useWork(hasUnsentWork),
-    signOut: ({ keepDraft }) => signOut(scope, keepDraft),
+    canDeleteDraft,
+    signOut: ({ keepDraft }) => signOut(scope, keepDraft || !canDeleteDraft),
     deleteLocalData: () => deleteLocalData(scope),
     async exportAccount() {
       const result = await scope.client.call('GET /account/export');

@@ -1,4 +1,5 @@
 import type { VoterRequest } from '@voter/contract';
+import { isOneOf } from '@voter/rules';
 import {
   reduceAttachments,
   type Attachment,
@@ -113,5 +114,27 @@ export function reconcileWork(work: UnsentWork, request: VoterRequest): UnsentWo
       attachment.state === 'uploaded' &&
       request.documents.some(({ mediaId }) => mediaId === attachment.mediaId),
   );
-  return isLocked || wasReceived ? removeRequestWork(work, request.id) : work;
+  return isLocked || wasReceived
+    ? removeRequestWork(work, request.id)
+    : dropLockedTargets(work, request);
+}
+
+/** No screen shows a target that was locked again, so its error could never be fixed. */
+function dropLockedTargets(work: UnsentWork, { id, editableFields }: VoterRequest): UnsentWork {
+  const isEditable = (target: string): boolean =>
+    isOneOf(editableFields, target === 'person.phoneCountry' ? 'person.phone' : target);
+  const attachments = work.attachments.filter(
+    ({ requestId, kind }) => requestId !== id || isEditable(kind),
+  );
+  const correction = work.corrections[id];
+  if (!correction) return { ...work, attachments };
+
+  const fields = Object.fromEntries(
+    Object.entries(correction.fields).filter(([path]) => isEditable(path)),
+  );
+  return {
+    ...work,
+    attachments,
+    corrections: { ...work.corrections, [id]: { ...correction, fields } },
+  };
 }

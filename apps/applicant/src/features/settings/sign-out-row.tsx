@@ -7,7 +7,7 @@ import { ActionRow } from '../../ui/list-rows';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation('settings');
-  const { hasUnsentWork, signOut } = useAccountActions();
+  const { hasUnsentWork, canDeleteDraft, signOut } = useAccountActions();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = (): void => setIsDialogOpen(false);
   return (
@@ -21,11 +21,13 @@ export function SignOutRow(): ReactNode {
       {isDialogOpen && (
         <Dialog title={t('signOut.title')} message={t('signOut.message')} onClose={closeDialog}>
           <Button label={t('signOut.keepDraft')} onPress={() => signOut({ keepDraft: true })} />
-          <Button
-            variant="secondary"
-            label={t('signOut.deleteDraft')}
-            onPress={() => signOut({ keepDraft: false })}
-          />
+          {canDeleteDraft && (
+            <Button
+              variant="secondary"
+              label={t('signOut.deleteDraft')}
+              onPress={() => signOut({ keepDraft: false })}
+            />
+          )}
           <Button variant="link" label={t('dismiss')} onPress={closeDialog} />
         </Dialog>
       )}

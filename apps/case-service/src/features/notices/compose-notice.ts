@@ -1,4 +1,4 @@
-import type { Election, NoticeKind } from '@voter/contract';
+import type { Election, NoticeKind, PushScreen } from '@voter/contract';
 import {
   describeTarget,
   formatInstant,
@@ -65,7 +65,7 @@ export function composeNoticeMail(facts: NoticeFacts, appUrl: string): MailConte
   });
 }
 
-function chooseScreen(kind: NoticeKind): keyof typeof screenPaths {
+function chooseScreen(kind: NoticeKind): PushScreen {
   switch (kind) {
     case 'observed':
     case 'reminder':

@@ -9,8 +9,8 @@ const reading = {
   advice: [],
 };
 
-async function photographCard(app) {
-  await app.advanceTo('CardPhotos');
+async function photographCard(app, start = 'Home') {
+  await app.advanceTo('CardPhotos', start);
   await app.attachFile('card_front', await createPageImage(800, 500).jpeg().toBuffer(), 'camera');
   await app.attachFile('card_back', await createPageImage(810, 500).jpeg().toBuffer(), 'camera');
   await app.leaveScreen('CardPhotos');
@@ -51,4 +51,21 @@ test('a late reading fills only the fields that were not touched', async ({ app,
 
   await expect(app.getField('card.cic')).toHaveValue('123456789');
   await expect(app.getField('card.fullName')).toHaveValue('PRUEBA EJEMPLO INÉS');
+});
+
+test('photos that are attached after the details were confirmed still get advice', async ({
+  app,
+  page,
+}) => {
+  const advice = [{ side: 'back', code: 'same_side' }];
+  await page.route('**/card-readings', (route) => route.fulfill({ json: { ...reading, advice } }));
+  await app.advanceTo('CardPhotos');
+  await app.getButton('Escribir los datos y tomar las fotos después').click();
+  await app.advanceTo('PersonalData', 'CardDetails');
+  await app.waitForSave();
+  await page.goto('/app/new/card');
+
+  await photographCard(app, 'CardPhotos');
+
+  await expect(app.getText('Las dos fotos son del mismo lado')).toBeVisible();
 });

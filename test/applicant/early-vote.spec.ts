@@ -31,3 +31,15 @@ test('withdrawing the consent removes the justification', async ({ app }) => {
 
   await expect(app.getText('corregir: Justificante para votar por anticipado.')).toBeVisible();
 });
+
+test('a change to voting from abroad removes the justification', async ({ app, page }) => {
+  await app.advanceTo('Review');
+
+  await page.getByRole('button', { name: 'Cambiar: Forma de votar' }).click();
+  await page.getByRole('radio', { name: 'Voto postal' }).click();
+  await app.getButton('Siguiente').click();
+
+  await expect(page.getByRole('group', { name: 'Documentos' })).toContainText(
+    /en el extranjero\s*No adjuntado/,
+  );
+});

@@ -1,4 +1,4 @@
-import type { Sex } from './vocabulary';
+import type { FieldPath, Sex } from './vocabulary';
 
 export const readableFields = [
   'fullName',
@@ -11,6 +11,10 @@ export const readableFields = [
   'populationCode',
 ] as const;
 export type ReadableField = (typeof readableFields)[number];
+
+export function getReadablePath(field: ReadableField): FieldPath {
+  return field === 'populationCode' ? 'person.populationCode' : `card.${field}`;
+}
 
 export const cardSides = ['front', 'back'] as const;
 export type CardSide = (typeof cardSides)[number];

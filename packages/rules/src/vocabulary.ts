@@ -33,6 +33,8 @@ export const documentKinds = [
 ] as const;
 export type DocumentKind = (typeof documentKinds)[number];
 
+export const fieldSections = ['card', 'person', 'address'] as const;
+
 export const fieldPaths = [
   'card.fullName',
   'card.voterKey',
@@ -73,4 +75,15 @@ export function isDocumentKind(target: string): target is DocumentKind {
 
 export function isAbroad(modality: Modality): boolean {
   return modality !== 'early_domestic';
+}
+
+/** For the early vote, the `stay_proof` slot holds a justification, which may be health data. */
+export function isJustification(target: Target, modality: Modality): boolean {
+  return target === 'stay_proof' && !isAbroad(modality);
+}
+
+const codePaths = ['card.voterKey', 'card.cic', 'card.ocr', 'person.populationCode'] as const;
+
+export function isCodeField(path: FieldPath): boolean {
+  return isOneOf(codePaths, path);
 }

@@ -1,7 +1,7 @@
 import type { DocumentFile } from './device';
 import { encodeGreyscalePng, type GreyscaleImage } from './encode-png';
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }

@@ -26,13 +26,6 @@ export const sectionPaths: Record<keyof RequestFields, FieldPath[]> = {
 
 export const orderedPaths = Object.values(sectionPaths).flat();
 
-export const codePaths: readonly FieldPath[] = [
-  'card.voterKey',
-  'card.cic',
-  'card.ocr',
-  'person.populationCode',
-];
-
 export function isAskedInCountry(path: FieldPath, addressCountry: string): boolean {
   return path !== 'address.neighborhood' || getAddressFormat(addressCountry).hasNeighborhood;
 }

@@ -1,12 +1,9 @@
 import {
-  describeSex,
-  formatCalendarDate,
-  formatPhone,
+  formatFieldValue,
   getFieldValue,
-  isCalendarDate,
+  isCodeField,
   type FieldPath,
   type FieldWarning,
-  type Locale,
   type RequestFields,
 } from '@voter/rules';
 import type { ReactNode } from 'react';
@@ -16,7 +13,7 @@ import { useLanguage } from '../locales/use-language';
 import { InlineMessage } from '../ui/inline-message';
 import { SummaryRow } from '../ui/list-rows';
 import { RuledList } from '../ui/ruled-list';
-import { codePaths, isOptionalInCountry } from './field-paths';
+import { isOptionalInCountry } from './field-paths';
 import { useFieldLabels } from './use-field-labels';
 
 interface FieldSummaryProps {
@@ -41,8 +38,12 @@ export function FieldSummary({ fields, paths, warnings = [] }: FieldSummaryProps
           <SummaryRow
             key={path}
             label={getLabel(path)}
-            value={value ? formatValue(path, String(value), locale) : t('notProvided')}
-            isCode={Boolean(value) && codePaths.includes(path)}
+            value={
+              value
+                ? formatFieldValue(path, String(value), locale, getCountryName)
+                : t('notProvided')
+            }
+            isCode={Boolean(value) && isCodeField(path)}
           >
             {warning && <InlineMessage tone="warning" text={t(`warnings.${warning.code}`)} />}
           </SummaryRow>
@@ -50,20 +51,4 @@ export function FieldSummary({ fields, paths, warnings = [] }: FieldSummaryProps
       })}
     </RuledList>
   );
-}
-
-function formatValue(path: FieldPath, value: string, locale: Locale): string {
-  switch (path) {
-    case 'card.birthDate':
-      return isCalendarDate(value) ? formatCalendarDate(value, locale) : value;
-    case 'card.sex':
-      return describeSex(value, locale);
-    case 'person.phone':
-      return formatPhone(value);
-    case 'person.residenceCountry':
-    case 'address.country':
-      return getCountryName(value, locale);
-    default:
-      return value;
-  }
 }

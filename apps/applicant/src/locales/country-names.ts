@@ -4,8 +4,8 @@ import spanish from 'i18n-iso-countries/langs/es.json' with { type: 'json' };
 
 type CountryNames = Record<string, string | string[]>;
 
-/** Everyday names take precedence over the formal ones of ISO 3166. The first is displayed. */
-const everydayNames: Record<Locale, CountryNames> = {
+/** Common names take precedence over the formal ones of ISO 3166. The first is displayed. */
+const commonNames: Record<Locale, CountryNames> = {
   es: {
     GB: ['Reino Unido', 'Inglaterra', 'Escocia', 'Gales'],
     KP: 'Corea del Norte',
@@ -59,7 +59,7 @@ export function createCountrySearch(locale: Locale): (query: string) => string[]
 }
 
 function listNames(country: string, locale: Locale): string[] {
-  return [everydayNames[locale][country] ?? [], formalNames[locale][country] ?? []].flat();
+  return [commonNames[locale][country] ?? [], formalNames[locale][country] ?? []].flat();
 }
 
 function toSearchKey(text: string): string {

@@ -1,5 +1,5 @@
 import type { RequestDocument, VoterRequest } from '@voter/contract';
-import { detectFileFormat, fieldPaths, isAbroad } from '@voter/rules';
+import { detectFileFormat, fieldPaths, isJustification } from '@voter/rules';
 import type { AccountScope } from '../account-scope';
 import { attachFile } from '../attachments/attach-file';
 import { getServerTime } from '../queries/use-election';
@@ -33,11 +33,10 @@ function isReusable(
   { modality, observations, rejection }: VoterRequest,
 ): boolean {
   // An early vote's justification may be health data, which needs consent for each request.
-  const isJustification = kind === 'stay_proof' && !isAbroad(modality);
   const causedRejection = observations.some(
     ({ target, reasonCode }) => target === kind && reasonCode === rejection?.reasonCode,
   );
-  return state !== 'rejected' && !isJustification && !causedRejection;
+  return state !== 'rejected' && !isJustification(kind, modality) && !causedRejection;
 }
 
 async function copyDocument(

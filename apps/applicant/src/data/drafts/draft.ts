@@ -1,5 +1,6 @@
 import type { Account, Locality } from '@voter/contract';
 import {
+  getReadablePath,
   readableFields,
   tidyAddress,
   type CardReading,
@@ -101,10 +102,6 @@ export function listUnsureFields(draft: Draft): ReadableField[] {
     const isConfirmed = draft.isCardConfirmed && path.startsWith('card.');
     return !isConfirmed && !draft.touchedFields.includes(path);
   });
-}
-
-function getReadablePath(field: ReadableField): FieldPath {
-  return field === 'populationCode' ? 'person.populationCode' : `card.${field}`;
 }
 
 function fillUntouchedFields(draft: Draft, values: (readonly [FieldPath, string])[]): Draft {

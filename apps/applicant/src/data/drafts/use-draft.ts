@@ -1,9 +1,10 @@
 import { fail, type FailureCode, type Result } from '@voter/client';
 import type { Locality, VoterRequest } from '@voter/contract';
-import { roundCoordinate, type Modality } from '@voter/rules';
+import { isAbroad, roundCoordinate, type Modality } from '@voter/rules';
 import { useMemo } from 'react';
 import type { LocationFailureCode } from '../../device/device';
 import type { AccountScope } from '../account-scope';
+import { removeFile } from '../attachments/attach-file';
 import { getServerTime } from '../queries/use-election';
 import { useAccountScope } from '../scope-context';
 import { discardDraft } from '../work/unsent-work';
@@ -44,6 +45,11 @@ export function useDraftActions(): DraftActions {
 
     return {
       startDraft(modality) {
+        const { draft } = scope.work.getState();
+        // A justification, with its health data, must never pass for a proof of stay, nor the reverse.
+        if (draft && isAbroad(draft.modality) !== isAbroad(modality)) {
+          removeFile(scope, { requestId: draft.id, kind: 'stay_proof' });
+        }
         addDraft(scope, createDraft(scope.device.createId(), modality, getServerTime(scope)));
         patchDraft({ modality });
       },

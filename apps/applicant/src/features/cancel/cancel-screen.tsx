@@ -20,7 +20,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { HelplineOffer } from './helpline-offer';
-import { NewRequestOutlook } from './new-request-outlook';
+import { NewRequestAvailability } from './new-request-availability';
 
 export function CancelScreen({ route }: ScreenProps<'CancelRequest'>): ReactNode {
   return <RequestActionGuard id={route.params.id} action="cancel" component={CancelForm} />;
@@ -59,7 +59,7 @@ function CancelForm({ request, showDetail }: RequestActionProps): ReactNode {
 
   return (
     <Screen title={t('title')} footer={footer}>
-      <NewRequestOutlook />
+      <NewRequestAvailability />
       <Text>{t('consequences')}</Text>
       <RadioGroup
         label={t('reason')}

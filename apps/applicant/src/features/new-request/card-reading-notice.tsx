@@ -24,7 +24,6 @@ export function CardReadingNotice({ reading }: { reading: CardReadingStatus }): 
   const hasEmptyField = useDraftValue(
     (draft) => draft !== null && Object.values(draft.fields.card).includes(''),
   );
-  if (reading.state === 'idle' || isConfirmed) return null;
 
   if (reading.advice.length > 0) {
     return reading.advice.map(({ side, code }) => (
@@ -44,6 +43,7 @@ export function CardReadingNotice({ reading }: { reading: CardReadingStatus }): 
       </Notice>
     ));
   }
+  if (reading.state === 'idle' || isConfirmed) return null;
 
   // The CURP is checked on the next step.
   const needsHelp = hasEmptyField || reading.unsure.some((field) => field !== 'populationCode');

@@ -1,7 +1,7 @@
-import { isActive, listApplicantActions, wording } from '@voter/rules';
+import { fieldSections, isActive, listApplicantActions, wording } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Helplines } from '../../components/official-channels';
 import { QueryPlaceholder, RefreshButton, StaleDataNotice } from '../../components/query-states';
 import { useElection, useNow, useRequest } from '../../data';
@@ -21,8 +21,6 @@ import { ObservationHistory } from './observation-history';
 import { Receipt } from './receipt';
 import { StatusNotice } from './status-notice';
 import { Timeline } from './timeline';
-
-const sections = ['card', 'person', 'address'] as const;
 
 export function RequestDetailScreen({
   navigation,
@@ -50,7 +48,7 @@ export function RequestDetailScreen({
     <Screen
       overline={
         <Row wraps spreads>
-          <View>
+          <View style={styles.stamp}>
             <StatusStamp status={request.status} />
           </View>
           <RefreshButton query={query} />
@@ -86,7 +84,7 @@ export function RequestDetailScreen({
           <Helplines election={election} />
         </Section>
       )}
-      {sections.map((section) => (
+      {fieldSections.map((section) => (
         <Section key={section} title={t(`sections.${section}`)}>
           <FieldSummary fields={request} paths={sectionPaths[section]} />
         </Section>
@@ -103,3 +101,7 @@ export function RequestDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stamp: { maxWidth: '100%' },
+});

@@ -1,8 +1,8 @@
 import type { RequestDocument } from '@voter/contract';
 import {
   describeTarget,
-  isAbroad,
   isDocumentRequired,
+  isJustification,
   type CardReading,
   type DocumentKind,
   type Modality,
@@ -52,7 +52,7 @@ export function DocumentSlot({
   const slot = useAttachment({ requestId, kind });
   const { attachment, isPreparing, refusal } = slot;
   const previewUri = useAttachmentPreview(attachment);
-  const guidanceKey = kind === 'stay_proof' && !isAbroad(modality) ? 'justification' : kind;
+  const guidanceKey = isJustification(kind, modality) ? 'justification' : kind;
   const retakeReasons = listRetakeReasons(kind, attachment, advice);
 
   return (

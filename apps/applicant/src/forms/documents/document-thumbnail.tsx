@@ -1,4 +1,4 @@
-import { describeTarget, isAbroad, type DocumentKind, type Modality } from '@voter/rules';
+import { describeTarget, isJustification, type DocumentKind, type Modality } from '@voter/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -51,10 +51,12 @@ export function DocumentThumbnail({
     );
   }
   if (!uri) {
-    const isJustification = kind === 'stay_proof' && !isAbroad(modality);
     return (
       <View style={styles.placeholder}>
-        <Drawing name={isJustification ? 'certificate' : drawings[kind]} width={100} />
+        <Drawing
+          name={isJustification(kind, modality) ? 'certificate' : drawings[kind]}
+          width={100}
+        />
       </View>
     );
   }

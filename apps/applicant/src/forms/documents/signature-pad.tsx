@@ -2,12 +2,13 @@ import { useRef, type Dispatch, type ReactNode, type SetStateAction } from 'reac
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import type { Point } from '../../device/render-signature';
 import { Text } from '../../ui/text';
 import { palettes, sizes, spacing } from '../../ui/theme';
-import { padSize, toSvgPath, type Point, type Stroke } from './signature-strokes';
+import { padSize, toSvgPath, type Stroke } from './signature-strokes';
 
 /** The pad is dark ink on white paper in both themes, like the image that it produces. */
-const paper = palettes.light;
+const lightPalette = palettes.light;
 
 interface SignaturePadProps {
   strokes: Stroke[];
@@ -74,7 +75,7 @@ export function SignaturePad({
           <Path
             d={toSvgPath(strokes)}
             fill="none"
-            stroke={paper.text}
+            stroke={lightPalette.text}
             strokeWidth={6}
             strokeLinecap="round"
             strokeLinejoin="round"
@@ -91,8 +92,8 @@ const styles = StyleSheet.create({
     width: '100%',
     aspectRatio: padSize.width / padSize.height,
     overflow: 'hidden',
-    backgroundColor: paper.background,
-    borderColor: paper.inputBorder,
+    backgroundColor: lightPalette.background,
+    borderColor: lightPalette.inputBorder,
     borderWidth: sizes.border,
     borderRadius: sizes.radius,
     pointerEvents: 'box-only',
@@ -102,7 +103,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
-    borderColor: paper.inputBorder,
+    borderColor: lightPalette.inputBorder,
   },
-  prompt: { color: paper.mutedText },
+  prompt: { color: lightPalette.mutedText },
 });

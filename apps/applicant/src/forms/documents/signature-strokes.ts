@@ -1,7 +1,5 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../device/render-signature';
+
 export type Stroke = readonly Point[];
 
 /** Strokes use these fixed coordinates, so that a drawing survives a turn of the phone. */

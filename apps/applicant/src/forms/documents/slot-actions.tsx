@@ -28,17 +28,26 @@ export function SlotActions({
   const [isReplacing, setIsReplacing] = useState(false);
   const [isSigning, setIsSigning] = useState(false);
   const isSignature = kind === 'signature';
-  const link = { variant: 'link', subject: label, isDisabled: slot.isPreparing } as const;
-  const box = { ...link, variant: 'secondary' } as const;
+  const linkButtonProps = {
+    variant: 'link',
+    subject: label,
+    isDisabled: slot.isPreparing,
+  } as const;
+  const secondaryButtonProps = { ...linkButtonProps, variant: 'secondary' } as const;
   const cameraLabel = suggestsRetake ? t('sources.retake') : t('sources.camera');
   const removeButton = slot.attachment && (
-    <Button {...link} icon="trash" label={t('remove')} onPress={slot.remove} />
+    <Button {...linkButtonProps} icon="trash" label={t('remove')} onPress={slot.remove} />
   );
 
   if (slot.attachment && !isReplacing && !suggestsRetake) {
     return (
       <LinkRow>
-        <Button {...link} icon="retry" label={t('replace')} onPress={() => setIsReplacing(true)} />
+        <Button
+          {...linkButtonProps}
+          icon="retry"
+          label={t('replace')}
+          onPress={() => setIsReplacing(true)}
+        />
         {removeButton}
       </LinkRow>
     );
@@ -46,23 +55,28 @@ export function SlotActions({
   return (
     <Column gap="xs">
       {isSignature && (
-        <Button {...box} icon="edit" label={t('sources.pad')} onPress={() => setIsSigning(true)} />
+        <Button
+          {...secondaryButtonProps}
+          icon="edit"
+          label={t('sources.pad')}
+          onPress={() => setIsSigning(true)}
+        />
       )}
       <Button
-        {...(isSignature ? link : box)}
+        {...(isSignature ? linkButtonProps : secondaryButtonProps)}
         icon="camera"
         label={isSignature ? t('sources.inkPhoto') : cameraLabel}
         onPress={() => slot.attachFrom('camera')}
       />
       <LinkRow>
         <Button
-          {...link}
+          {...linkButtonProps}
           icon="image"
           label={t('sources.library')}
           onPress={() => slot.attachFrom('library')}
         />
         <Button
-          {...link}
+          {...linkButtonProps}
           icon="file"
           label={t('sources.files')}
           onPress={() => slot.attachFrom('files')}

@@ -1,6 +1,6 @@
+import { isCodeField } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { TextField } from '../../ui/text-field';
-import { codePaths } from '../field-paths';
 import { useFormValue } from '../use-form-value';
 import { useRequestField } from '../use-request-field';
 import { getInputTraits, getReturnKeyProps } from './input-traits';
@@ -11,7 +11,7 @@ interface TypedFieldProps extends RequestFieldProps {
 }
 
 export function TypedField({ path, warning, focusNext, ...props }: TypedFieldProps): ReactNode {
-  const isCode = codePaths.includes(path) || path === 'card.validityYear';
+  const isCode = isCodeField(path) || path === 'card.validityYear';
   const field = useRequestField(path, { isLive: isCode });
   const addressCountry = useFormValue('address.country');
   return (

@@ -16,7 +16,7 @@ interface DrawingProps {
 /** A decorative line drawing with one accent highlight. */
 export function Drawing({ name, width = 176 }: DrawingProps): ReactNode {
   const colors = useColors();
-  const { paper, ink, faint, accent } = drawingPaths[name];
+  const { shapes, lines, faintLines, accentLines } = drawingPaths[name];
   return (
     <View aria-hidden>
       <Svg width={width} height={width / ASPECT_RATIO} viewBox="0 0 96 72">
@@ -26,12 +26,12 @@ export function Drawing({ name, width = 176 }: DrawingProps): ReactNode {
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          {paper.map((outline) => (
+          {shapes.map((outline) => (
             <Path key={outline} d={outline} fill={colors.background} stroke={colors.text} />
           ))}
-          <Path d={faint} stroke={colors.divider} />
-          <Path d={ink} stroke={colors.text} />
-          <Path d={accent} stroke={colors.accent} />
+          <Path d={faintLines} stroke={colors.divider} />
+          <Path d={lines} stroke={colors.text} />
+          <Path d={accentLines} stroke={colors.accent} />
         </G>
       </Svg>
     </View>

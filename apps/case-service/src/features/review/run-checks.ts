@@ -4,6 +4,7 @@ import {
   foldName,
   foldText,
   getFieldValue,
+  getReadablePath,
   readableFields,
   type Address,
   type CardReading,
@@ -75,7 +76,7 @@ function checkDocuments(
 function checkReading(request: StoredRequest, { fields, unsure }: CardReading): Check[] {
   return readableFields.flatMap((field) => {
     const value = fields[field];
-    const target: FieldPath = field === 'populationCode' ? `person.${field}` : `card.${field}`;
+    const target = getReadablePath(field);
     // Folding lets a name differ in case, accents and word order, and leaves the codes unchanged.
     const fold = field === 'fullName' ? foldName : foldText;
     if (

@@ -1,6 +1,6 @@
 import {
   findRequestErrors,
-  isAbroad,
+  isJustification,
   type DocumentKind,
   type FieldError,
   type ValidationContext,
@@ -13,9 +13,9 @@ export function findDraftErrors(
   attachedKinds: readonly DocumentKind[],
   context: ValidationContext,
 ): FieldError[] {
-  // A proof of stay that was attached before a change of modality has no health data consent.
-  const lacksConsent = !isAbroad(draft.modality) && !draft.hasHealthDataConsent;
-  const usableKinds = attachedKinds.filter((kind) => kind !== 'stay_proof' || !lacksConsent);
+  const usableKinds = attachedKinds.filter(
+    (kind) => !isJustification(kind, draft.modality) || draft.hasHealthDataConsent,
+  );
   return findRequestErrors({ ...tidyDraftFields(draft.fields), mediaIds: {} }, context).filter(
     ({ path }) => !usableKinds.some((kind) => kind === path),
   );

@@ -1,4 +1,11 @@
-import { describeTarget, findWarnings, isAbroad, isDocumentKind, wording } from '@voter/rules';
+import {
+  describeTarget,
+  fieldSections,
+  findWarnings,
+  isAbroad,
+  isDocumentKind,
+  wording,
+} from '@voter/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tidyDraftFields, useAttachedKinds, useDraft } from '../../../data';
@@ -18,8 +25,6 @@ import { AttachmentSummary } from './attachment-summary';
 import { findDraftErrors } from './find-draft-errors';
 import { ReviewSection } from './review-section';
 import { SubmitControls } from './submit-controls';
-
-const fieldSections = ['card', 'person', 'address'] as const;
 
 export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactNode {
   const { t } = useTranslation(['newRequest', 'fields', 'documents']);

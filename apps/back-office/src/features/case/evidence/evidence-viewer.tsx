@@ -1,6 +1,6 @@
 import { UnstyledButton } from '@mantine/core';
 import type { Case, RequestDocument } from '@voter/contract';
-import { documentKinds, isAbroad, type DocumentKind } from '@voter/rules';
+import { documentKinds, isJustification, type DocumentKind } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTimestamp } from '../../../locales/format';
@@ -30,8 +30,8 @@ export function EvidenceViewer({ evidence }: { evidence: Evidence }): ReactNode 
   useShortcuts(views.map((view, index): Shortcut => [`${index}`, () => evidence.showTarget(view)]));
 
   function describeView(view: DocumentKind | null): string {
-    const isJustification = view === 'stay_proof' && !isAbroad(request.modality);
-    return t(`evidence.views.${isJustification ? 'justification' : (view ?? 'all')}`);
+    if (view && isJustification(view, request.modality)) return t('evidence.views.justification');
+    return t(`evidence.views.${view ?? 'all'}`);
   }
 
   return (

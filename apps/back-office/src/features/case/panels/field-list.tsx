@@ -1,19 +1,23 @@
 import { UnstyledButton } from '@mantine/core';
-import { fieldPaths, getFieldValue, type FieldPath } from '@voter/rules';
+import {
+  fieldPaths,
+  fieldSections,
+  getFieldValue,
+  isCodeField,
+  type FieldPath,
+} from '@voter/rules';
 import { LockOpen, PencilLine, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../locales/use-locale';
 import { useOpenCase, useTargetLabel } from '../case-context';
 import type { ShowTarget } from '../evidence/use-evidence';
-import { formatField, isCodeField } from '../format-field';
+import { formatField } from '../format-field';
 import classes from './field-list.module.css';
-
-const sections = ['card', 'person', 'address'] as const;
 
 export function FieldList({ onShow }: { onShow: ShowTarget }): ReactNode {
   const { t } = useTranslation();
-  return sections.map((section) => (
+  return fieldSections.map((section) => (
     <section key={section}>
       <h2 className={classes.heading}>{t(`case.sections.${section}`)}</h2>
       {fieldPaths

@@ -1,8 +1,8 @@
 import { Mark, SimpleGrid, Text } from '@mantine/core';
-import type { FieldPath, FieldValue } from '@voter/rules';
+import { isCodeField, type FieldPath, type FieldValue } from '@voter/rules';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../../locales/use-locale';
-import { formatField, isCodeField } from '../format-field';
+import { formatField } from '../format-field';
 import { splitAtDifference } from './split-at-difference';
 
 interface LabelledValue {

@@ -7,7 +7,7 @@ import { useLanguage } from '../../locales/use-language';
 import { Notice } from '../../ui/notice';
 
 /** Says whether a new request will still be possible after cancelling, and until when. */
-export function NewRequestOutlook(): ReactNode {
+export function NewRequestAvailability(): ReactNode {
   const { t } = useTranslation('cancel');
   const locale = useLanguage();
   const election = useElection().data;

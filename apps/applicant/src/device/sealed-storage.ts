@@ -4,17 +4,14 @@ import * as SecureStore from 'expo-secure-store';
 import type { Bytes, SealedStorage } from './device';
 import { runExclusive } from './locks';
 
-// The class's factories give its base class, which expo-crypto does not export.
-type SealingKey = Awaited<ReturnType<typeof AESEncryptionKey.generate>>;
-
 const KEYCHAIN_ITEM = 'sealing-key';
 const REPLACEMENT_SUFFIX = '.replacement';
 
 export function createSealedStorage(): SealedStorage {
   // Resolved at each start, because iOS moves the app's container at every update.
   const directory = new Directory(Paths.document, 'sealed-v1');
-  let sealingKey: SealingKey | undefined;
-  const getSealingKey = async (): Promise<SealingKey> =>
+  let sealingKey: AESEncryptionKey | undefined;
+  const getSealingKey = async (): Promise<AESEncryptionKey> =>
     (sealingKey ??= await runExclusive(KEYCHAIN_ITEM, loadOrCreateKey));
 
   const locateFiles = (key: string): [current: File, replacement: File] => [
@@ -64,17 +61,22 @@ export function createSealedStorage(): SealedStorage {
  * The keychain holds only this key, so although it survives a reinstall, no session does. The key
  * never leaves the device, which makes the files in an iCloud backup unreadable elsewhere.
  */
-async function loadOrCreateKey(): Promise<SealingKey> {
+async function loadOrCreateKey(): Promise<AESEncryptionKey> {
   const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
   const storedKey = await SecureStore.getItemAsync(KEYCHAIN_ITEM, options);
   if (storedKey) return AESEncryptionKey.import(storedKey, 'base64');
 
   const key = await AESEncryptionKey.generate();
   await SecureStore.setItemAsync(KEYCHAIN_ITEM, await key.encoded('base64'), options);
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- expo-crypto types `generate` with the unexported base class.
   return key;
 }
 
-async function unseal(combined: Bytes, sealingKey: SealingKey, key: string): Promise<Bytes | null> {
+async function unseal(
+  combined: Bytes,
+  sealingKey: AESEncryptionKey,
+  key: string,
+): Promise<Bytes | null> {
   const additionalData = new TextEncoder().encode(key);
   try {
     const sealed = AESSealedData.fromCombined(combined);

@@ -3,7 +3,13 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
 import typescript from 'typescript-eslint';
 
-const testFiles = ['**/*.test.{ts,tsx}', '**/test/**', '*.config.ts'];
+// The screenshot script is built on the browser tests' support, which is not type-checked.
+const testFiles = [
+  '**/*.test.{ts,tsx}',
+  '**/test/**',
+  'scripts/take-screenshots.ts',
+  '*.config.ts',
+];
 const hermesFiles = ['apps/applicant/src/**', 'packages/*/src/**'];
 const missingInHermes = { message: 'Hermes does not implement this API.' };
 

@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { basename, delimiter, join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -18,12 +18,13 @@ const COPIED_PATHS = [
   ...['.npmrc', 'package.json', 'package-lock.json', 'tsconfig.base.json', 'tsconfig.json'],
   ...['apps', 'packages', 'scripts', 'dev/applicant/package.json'],
 ];
-const GENERATED_NAMES = ['node_modules', 'dist', '.cache', '.expo'];
+const BUILD_OUTPUT = /\/apps\/[^/]+\/(dist|\.cache|\.expo)$/;
 const BUILD_TIMEOUT_MS = 1_200_000;
 
 let directory, database, mail, url, options, unbuiltFailures, production;
 
-const runNpm = (...npmArguments) => promisify(execFile)('npm', npmArguments, options);
+const runProgram = promisify(execFile);
+const runNpm = (...npmArguments) => runProgram('npm', npmArguments, options);
 
 beforeAll(async () => {
   directory = await mkdtemp(join(tmpdir(), 'voter-production-'));
@@ -35,7 +36,7 @@ beforeAll(async () => {
     .join(delimiter);
 
   options = { cwd: directory, env: { ...process.env, PATH } };
-  await runNpm('ci', '--omit=dev', '--prefer-offline', '--no-audit');
+  await runNpm('prune', '--omit=dev', '--prefer-offline', '--no-audit');
   unbuiltFailures = await Promise.all(
     ['start', 'admin'].map((script) => runNpm('run', script).catch((error) => error)),
   );
@@ -58,14 +59,21 @@ beforeAll(async () => {
 afterAll(async () => {
   production?.child.kill('SIGTERM');
   await production?.exitCode;
-  await Promise.all([mail.stop(), database.drop(), rm(directory, { recursive: true })]);
+  await Promise.all([mail.stop(), database.drop()]);
+  await runProgram('rm', ['-rf', directory]);
 });
 
 async function copyProject() {
-  const filter = (path) => !GENERATED_NAMES.includes(basename(path));
+  const filter = (path) => !BUILD_OUTPUT.test(path);
   for (const path of COPIED_PATHS) {
-    await cp(join(PROJECT_DIRECTORY, path), join(directory, path), { recursive: true, filter });
+    await cp(join(PROJECT_DIRECTORY, path), join(directory, path), {
+      recursive: true,
+      verbatimSymlinks: true,
+      filter,
+    });
   }
+  // Node's own `cp` and `rm` are slow with this many files.
+  await runProgram('cp', ['-RP', join(PROJECT_DIRECTORY, 'node_modules'), directory]);
 }
 
 test('before a build, start and admin say what to run', () => {

@@ -1,9 +1,10 @@
 // Draws the images in apps/applicant/assets. Run it with `npx tsx scripts/draw-app-icons.ts`.
 import { fileURLToPath } from 'node:url';
+import { darkPalette, lightPalette } from '@voter/palette';
 import sharp from 'sharp';
 
-const ACCENT = '#6E1423';
-const WHITE = '#FFFFFF';
+const ACCENT = lightPalette.accent;
+const WHITE = lightPalette.onAccent;
 
 /** A ballot going into a box, on a grid of 24 units. */
 const GRID_UNITS = 24;
@@ -25,8 +26,13 @@ const designs: Record<string, IconDesign> = {
   'adaptive-icon': { sidePixels: 1024, coverage: 0.48, ink: WHITE },
   'notification-icon': { sidePixels: 96, coverage: 1, ink: WHITE },
   favicon: { sidePixels: 48, coverage: 0.86, ink: WHITE, background: ACCENT },
-  splash: { sidePixels: 1024, coverage: 0.8, ink: '#1A1717', check: ACCENT },
-  'splash-dark': { sidePixels: 1024, coverage: 0.8, ink: '#F4F0EC', check: '#EDB3BA' },
+  splash: { sidePixels: 1024, coverage: 0.8, ink: lightPalette.text, check: ACCENT },
+  'splash-dark': {
+    sidePixels: 1024,
+    coverage: 0.8,
+    ink: darkPalette.text,
+    check: darkPalette.accent,
+  },
 };
 
 function drawIcon({ sidePixels, coverage, ink, check = ink }: IconDesign): string {

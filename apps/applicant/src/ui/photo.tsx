@@ -1,6 +1,7 @@
+import { lightPalette } from '@voter/palette';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
-import { createStyles, palettes } from './theme';
+import { createStyles } from './theme';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
@@ -33,7 +34,7 @@ export function Photo({ uri, label, aspectRatio }: PhotoProps): ReactNode {
 const useStyles = createStyles((colors) => ({
   photo: {
     width: '100%',
-    backgroundColor: palettes.light.background,
+    backgroundColor: lightPalette.background,
     borderColor: colors.divider,
     borderWidth: 1,
   },

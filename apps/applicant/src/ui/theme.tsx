@@ -1,56 +1,12 @@
+import { darkPalette, lightPalette, type Palette } from '@voter/palette';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
 import { fontFamilies, toScalableSize } from '../device/typography';
 
-const light = {
-  background: '#FFFFFF',
-  surface: '#F4F3F1',
-  text: '#1A1717',
-  mutedText: '#59524F',
-  divider: '#D6D1CD',
-  inputBorder: '#59524F',
-  accent: '#6E1423',
-  onAccent: '#FFFFFF',
-  accentSurface: '#F8ECEE',
-  success: '#1B5E3A',
-  successSurface: '#E9F4ED',
-  warning: '#774A00',
-  warningSurface: '#FFF4DC',
-  danger: '#B3260C',
-  dangerSurface: '#FDEEE9',
-  info: '#1F4870',
-  infoSurface: '#EBF1F8',
-  focus: '#0B57D0',
-  backdrop: '#1A171799',
-};
-
-type Colors = typeof light;
-export type ColorName = keyof Colors;
+export type ColorName = keyof Palette;
 export type Tone = 'info' | 'success' | 'warning' | 'danger';
 
-const dark: Colors = {
-  background: '#151313',
-  surface: '#242020',
-  text: '#F4F0EC',
-  mutedText: '#BDB4AE',
-  divider: '#433C3A',
-  inputBorder: '#A39A94',
-  accent: '#EDB3BA',
-  onAccent: '#2B070D',
-  accentSurface: '#38191E',
-  success: '#8FD6AA',
-  successSurface: '#14291D',
-  warning: '#F2C56B',
-  warningSurface: '#31250D',
-  danger: '#FF9F87',
-  dangerSurface: '#391A12',
-  info: '#A3C6EA',
-  infoSurface: '#16232F',
-  focus: '#FFD54A',
-  backdrop: '#000000B3',
-};
-
-export const palettes = { light, dark };
+const palettes = { light: lightPalette, dark: darkPalette };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
 
@@ -100,17 +56,17 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }
 
-export function useColors(): Colors {
+export function useColors(): Palette {
   return palettes[use(SchemeContext)];
 }
 
 /** Builds the light and the dark style sheet once, and returns a hook that selects between them. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  defineStyles: (colors: Colors) => Styles,
+  defineStyles: (colors: Palette) => Styles,
 ): () => Styles {
   const sheets = {
-    light: StyleSheet.create(defineStyles(light)),
-    dark: StyleSheet.create(defineStyles(dark)),
+    light: StyleSheet.create(defineStyles(lightPalette)),
+    dark: StyleSheet.create(defineStyles(darkPalette)),
   };
   return function useStyles() {
     return sheets[use(SchemeContext)];

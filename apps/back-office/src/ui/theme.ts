@@ -15,31 +15,10 @@ import {
   type CSSVariablesResolver,
   type VariantColorsResolver,
 } from '@mantine/core';
+import { darkPalette, lightPalette, type Palette } from '@voter/palette';
 import classes from './theme.module.css';
 
 export type Tone = 'success' | 'warning' | 'danger' | 'info' | 'neutral';
-
-/** Each CSS variable's light and dark value. LOOK.md says what each is for. */
-const colors: Record<string, [light: string, dark: string]> = {
-  '--background': ['#FFFFFF', '#151313'],
-  '--surface': ['#F4F3F1', '#242020'],
-  '--text': ['#1A1717', '#F4F0EC'],
-  '--muted-text': ['#59524F', '#BDB4AE'],
-  '--divider': ['#D6D1CD', '#433C3A'],
-  '--input-border': ['#59524F', '#A39A94'],
-  '--accent': ['#6E1423', '#EDB3BA'],
-  '--on-accent': ['#FFFFFF', '#2B070D'],
-  '--accent-surface': ['#F8ECEE', '#38191E'],
-  '--success': ['#1B5E3A', '#8FD6AA'],
-  '--success-surface': ['#E9F4ED', '#14291D'],
-  '--warning': ['#774A00', '#F2C56B'],
-  '--warning-surface': ['#FFF4DC', '#31250D'],
-  '--danger': ['#B3260C', '#FF9F87'],
-  '--danger-surface': ['#FDEEE9', '#391A12'],
-  '--info': ['#1F4870', '#A3C6EA'],
-  '--info-surface': ['#EBF1F8', '#16232F'],
-  '--focus': ['#0B57D0', '#FFD54A'],
-};
 
 const mantineColors = {
   '--mantine-color-body': 'var(--background)',
@@ -53,15 +32,18 @@ const mantineColors = {
   '--mantine-color-disabled-color': 'var(--muted-text)',
 };
 
-function buildSchemeVariables(schemeIndex: 0 | 1): Record<string, string> {
-  const entries = Object.entries(colors).map(([name, pair]) => [name, pair[schemeIndex]] as const);
+/** Names each colour as a CSS variable: `mutedText` becomes `--muted-text`. */
+function buildSchemeVariables(palette: Palette): Record<string, string> {
+  const entries = Object.entries(palette).map(
+    ([name, color]) => [`--${name.replace(/[A-Z]/g, '-$&').toLowerCase()}`, color] as const,
+  );
   return { ...Object.fromEntries(entries), ...mantineColors };
 }
 
 export const resolveCssVariables: CSSVariablesResolver = () => ({
   variables: {},
-  light: buildSchemeVariables(0),
-  dark: buildSchemeVariables(1),
+  light: buildSchemeVariables(lightPalette),
+  dark: buildSchemeVariables(darkPalette),
 });
 
 const resolveVariantColors: VariantColorsResolver = ({ variant, color = 'accent' }) => {

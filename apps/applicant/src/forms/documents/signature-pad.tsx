@@ -1,14 +1,12 @@
+import { lightPalette } from '@voter/palette';
 import { useRef, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Point } from '../../device/render-signature';
 import { Text } from '../../ui/text';
-import { palettes, sizes, spacing } from '../../ui/theme';
+import { sizes, spacing } from '../../ui/theme';
 import { padSize, toSvgPath, type Stroke } from './signature-strokes';
-
-/** The pad is dark ink on white paper in both themes, like the image that it produces. */
-const lightPalette = palettes.light;
 
 interface SignaturePadProps {
   strokes: Stroke[];
@@ -16,6 +14,7 @@ interface SignaturePadProps {
   onDrawingChange: (isDrawing: boolean) => void;
 }
 
+/** The pad is dark ink on white paper in both themes, like the image that it produces. */
 export function SignaturePad({
   strokes,
   setStrokes,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import PDFDocument from 'pdfkit';
-import { lightPalette as colors } from '../../infra/html/palette';
+import { lightPalette as colors } from '@voter/palette';
 
 // Lengths are in points. Each function draws at the cursor, `page.y`, and moves it down.
 type Page = PDFKit.PDFDocument;

@@ -1,6 +1,6 @@
 import { wording, type Locale } from '@voter/rules';
 import { html, type Html } from '../html/html';
-import { lightPalette as colors } from '../html/palette';
+import { lightPalette as colors } from '@voter/palette';
 import type { MailContent } from './mailer';
 
 export type MailBlock =

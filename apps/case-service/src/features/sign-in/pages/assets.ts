@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { ISSUER_PATH } from '../../../infra/credentials/access-token';
-import { darkPalette, lightPalette, type Palette } from '../../../infra/html/palette';
+import { darkPalette, lightPalette, type Palette } from '@voter/palette';
 
 /** Relative to the issuer. */
 export const HEADING_FONT_PATH = '/assets/source-serif-4-bold.woff2';

@@ -1,4 +1,4 @@
-/** The colours of LOOK.md that the hosted pages and the e-mails use. */
+/** LOOK.md says what each colour is for. */
 export const lightPalette = {
   background: '#FFFFFF',
   surface: '#F4F3F1',
@@ -8,11 +8,17 @@ export const lightPalette = {
   inputBorder: '#59524F',
   accent: '#6E1423',
   onAccent: '#FFFFFF',
+  accentSurface: '#F8ECEE',
+  success: '#1B5E3A',
+  successSurface: '#E9F4ED',
+  warning: '#774A00',
+  warningSurface: '#FFF4DC',
   danger: '#B3260C',
   dangerSurface: '#FDEEE9',
   info: '#1F4870',
   infoSurface: '#EBF1F8',
   focus: '#0B57D0',
+  backdrop: '#1A171799',
 };
 
 export type Palette = typeof lightPalette;
@@ -26,9 +32,15 @@ export const darkPalette: Palette = {
   inputBorder: '#A39A94',
   accent: '#EDB3BA',
   onAccent: '#2B070D',
+  accentSurface: '#38191E',
+  success: '#8FD6AA',
+  successSurface: '#14291D',
+  warning: '#F2C56B',
+  warningSurface: '#31250D',
   danger: '#FF9F87',
   dangerSurface: '#391A12',
   info: '#A3C6EA',
   infoSurface: '#16232F',
   focus: '#FFD54A',
+  backdrop: '#000000B3',
 };

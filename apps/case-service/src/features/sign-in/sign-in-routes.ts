@@ -57,12 +57,14 @@ function addIssuerHooks(issuer: FastifyInstance, settings: ServiceSettings): voi
     done();
   });
 
-  const countCall = issuer.createRateLimit(rateLimits.read);
+  const countStart = issuer.createRateLimit(rateLimits.signInStart);
+  const countOtherCall = issuer.createRateLimit(rateLimits.read);
   issuer.addHook('onRequest', async (request, reply) => {
-    const usage = await countCall(request);
+    const isStart = request.routeOptions.url === `${ISSUER_PATH}/authorize`;
+    const usage = await (isStart ? countStart(request) : countOtherCall(request));
     return usage.isAllowed || !usage.isExceeded
       ? undefined
-      : sendProblem(reply, refuse('rate_limited'));
+      : sendProblem(reply, refuse('rate_limited', { retryAfterSeconds: usage.ttlInSeconds }));
   });
 }
 

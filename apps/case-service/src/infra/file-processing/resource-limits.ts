@@ -24,12 +24,18 @@ const watchdogSource = `
 const watchdog = new Worker(watchdogSource, { eval: true, workerData: limits, execArgv: [] });
 watchdog.unref();
 
+// systemd and Ctrl-C signal every process. Exiting in a task would refuse a good file as too complex.
+const stopSignals = ['SIGINT', 'SIGTERM'];
+const ignoreSignal = (): void => undefined;
+
 /** Kills this whole process if `task` exceeds a limit. Only a pool's worker may import this. */
 export async function runWithResourceLimits<Result>(task: () => Promise<Result>): Promise<Result> {
   watchdog.postMessage('start');
+  for (const signal of stopSignals) process.on(signal, ignoreSignal);
   try {
     return await task();
   } finally {
     watchdog.postMessage('stop');
+    for (const signal of stopSignals) process.off(signal, ignoreSignal);
   }
 }

@@ -18,6 +18,8 @@ export const rateLimits = {
   read: { max: 5000, timeWindow: 1000 },
   write: { max: 600, timeWindow: MINUTE_MS },
   document: { max: 60, timeWindow: MINUTE_MS },
+  // Each start of a sign-in stores a row for an hour.
+  signInStart: { max: 1200, timeWindow: MINUTE_MS },
   staff: { max: 6000, timeWindow: MINUTE_MS },
 } as const;
 

@@ -31,10 +31,6 @@ async function captureApplicantJourney(page: Page, stack: Stack): Promise<void> 
   await app.advanceTo('CardPhotos');
   await app.attachFile('card_front', front, 'camera');
   await app.attachFile('card_back', back, 'camera');
-  await app.waitForUpload('card_back');
-  await app.getText('Paso 2').scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'app-card-photos');
-
   await app.leaveScreen('CardPhotos');
   await page.getByRole('radio', { checked: true }).waitFor();
   await saveScreenshot(page, 'app-card-details');

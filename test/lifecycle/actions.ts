@@ -37,6 +37,7 @@ export function callAction(caller, action, request) {
   const [endpoint, body] = routes[action](request);
   return caller.call(endpoint, {
     params: { id: request.id },
+    idempotencyKey: `call-${callCount}`,
     body: { version: request.version, ...body },
   });
 }

@@ -23,6 +23,7 @@ const expectedFlow = {
   submitted: {
     path: [],
     allowed: [
+      ['edit', ['applicant'], 'submitted'],
       ['cancel', ['applicant'], 'cancelled'],
       ['claim', ['holder', 'reviewer', ...supervisors], 'in_review'],
     ],

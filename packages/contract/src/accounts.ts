@@ -60,8 +60,8 @@ export const accountEndpoints = {
   'PATCH /account': {
     summary: 'Record consent, or change the language or push token',
     body: z.object({
-      consentVersion: labelSchema.optional(),
-      locale: z.enum(locales).optional(),
+      consentVersion: labelSchema.nullish(),
+      locale: z.enum(locales).nullish(),
       pushToken: z.string().max(200).nullish().describe('Null stops pushes.'),
     }),
     response: accountSchema,

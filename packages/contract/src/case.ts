@@ -78,6 +78,7 @@ export const caseSchema = requestSchema.extend({
 export type Case = z.infer<typeof caseSchema>;
 
 const onCase = { params: idParamsSchema, response: caseSchema };
+const onVersion = { ...onCase, isIdentifiedByBody: true } as const;
 const versionedSchema = z.object({ version: versionSchema });
 const rejectionSchema = versionedSchema.extend({
   reasonCode: z.enum(reasonCodes),
@@ -97,7 +98,7 @@ export const caseEndpoints = {
     body: emptySchema,
   },
   'POST /review/requests/:id/observations': {
-    ...onCase,
+    ...onVersion,
     summary: 'Raise observations',
     body: versionedSchema.extend({
       observations: z
@@ -114,32 +115,32 @@ export const caseEndpoints = {
     }),
   },
   'POST /review/requests/:id/unlock': {
-    ...onCase,
+    ...onVersion,
     summary: 'Set the targets that the applicant may change; an empty list locks them all',
     body: versionedSchema.extend({ fields: z.array(z.enum(targets)).max(targets.length) }),
   },
   'POST /review/requests/:id/accept': {
-    ...onCase,
+    ...onVersion,
     summary: 'Accept a request',
     body: versionedSchema,
   },
   'POST /review/requests/:id/reject': {
-    ...onCase,
+    ...onVersion,
     summary: 'Reject a request',
     body: rejectionSchema,
   },
   'POST /review/requests/:id/revoke': {
-    ...onCase,
+    ...onVersion,
     summary: 'Reject an accepted request',
     body: rejectionSchema,
   },
   'POST /review/requests/:id/extend': {
-    ...onCase,
+    ...onVersion,
     summary: 'Extend the deadline of the open observations',
     body: versionedSchema.extend({ dueAt: instantSchema }),
   },
   'POST /review/requests/:id/withdraw': {
-    ...onCase,
+    ...onVersion,
     summary: 'Withdraw one open observation, or all of them',
     body: versionedSchema.extend({ observationId: idSchema.optional() }),
   },

@@ -5,6 +5,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** An identical call is a repeat even without an Idempotency-Key, as when it names a version. */
+  isIdentifiedByBody?: true;
   /** The media type of a body that is not JSON. */
   consumes?: 'multipart/form-data';
   /** The status of a successful call; 200 by default. */

@@ -55,7 +55,7 @@ export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
 export const reportEndpoints = {
   'GET /review/elections/:id/dashboard': {
-    summary: "Read an election's figures, which may be a minute old",
+    summary: "Read an election's figures",
     params: idParamsSchema,
     response: dashboardSchema,
   },

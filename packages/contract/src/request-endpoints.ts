@@ -78,12 +78,14 @@ export const requestEndpoints = {
   },
   'PATCH /requests/:id': {
     summary: 'Change unlocked fields',
+    isIdentifiedByBody: true,
     params: idParamsSchema,
     body: z.object({ version: versionSchema, changes: changesSchema }),
     response: requestSchema,
   },
   'POST /requests/:id/responses': {
     summary: 'Answer every open observation',
+    isIdentifiedByBody: true,
     params: idParamsSchema,
     body: z.object({
       version: versionSchema,
@@ -97,6 +99,7 @@ export const requestEndpoints = {
   },
   'POST /requests/:id/cancel': {
     summary: 'Cancel a request',
+    isIdentifiedByBody: true,
     params: idParamsSchema,
     body: z.object({ reason: z.enum(cancelReasons), details: noteSchema.nullish() }),
     response: requestSchema,

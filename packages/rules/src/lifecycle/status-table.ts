@@ -29,6 +29,8 @@ const statusTable: Record<Status, Partial<Record<Action, Transition>>> = {
     submit: { actor: 'applicant', to: 'submitted' },
   },
   submitted: {
+    // No field is unlocked before a claim, so an edit is refused as `field_locked`.
+    edit: { actor: 'applicant', to: 'submitted' },
     cancel: { actor: 'applicant', to: 'cancelled' },
     claim: { actor: 'reviewer', to: 'in_review' },
   },

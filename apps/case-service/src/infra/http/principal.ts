@@ -22,7 +22,7 @@ export interface Call<Caller = Actor> {
   actor: Caller;
   /** The service's clock when the call arrived. It decides every deadline. */
   now: Date;
-  /** A keyed hash of the Idempotency-Key header with the caller, route and body; null without one. */
+  /** A keyed hash of the Idempotency-Key header with the caller, route and body; null if a repeat cannot be told. */
   idempotencyKey: Buffer | null;
 }
 

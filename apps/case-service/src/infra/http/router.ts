@@ -102,8 +102,10 @@ export function createRouter(
   function describeCall(name: EndpointName, request: FastifyRequest, input: Input): Call<unknown> {
     const { principal, arrivedAt, headers } = request;
     const header = headers['idempotency-key'];
+    const { isIdentifiedByBody }: Endpoint = endpoints[name];
+    const isIdentifiable = Boolean(header) || isIdentifiedByBody;
     const idempotencyKey =
-      header && principal
+      isIdentifiable && principal
         ? sealer.hash(
             'idempotency',
             JSON.stringify([getPrincipalId(principal), name, header, input]),
@@ -132,7 +134,7 @@ export function createRouter(
 
         const call = describeCall(name, request, input);
         // `parseInput` applied this endpoint's schemas, and the guard its access.
-        const result = await handler({ ...input, call, request, reply } as Parameters<
+        const result = await handler({ call, request, reply, ...input } as Parameters<
           typeof handler
         >[0]);
         if (isRefusal(result)) return sendProblem(reply, result);

@@ -3,9 +3,8 @@ import type { Queue } from '@voter/rules';
 import { writeOnce } from '../../infra/idempotency/write-once';
 import { isRefusal, type Refusal } from '../../infra/refusal';
 import { saveChange } from '../requests/change-request';
-import { findRequest } from '../requests/request-store';
 import { decideClaim } from '../review/claim-case';
-import { presentCase } from '../review/present-case';
+import { readCase } from '../review/read-case';
 import type { ReviewCollaborators, StaffCall } from '../review/staff-call';
 import { lockNextRequest } from './queue-store';
 
@@ -34,7 +33,8 @@ export async function claimNextCase(
     return null;
   });
   if (isRefusal(requestId)) return requestId;
+  if (!requestId) return { case: null };
 
-  const request = requestId ? await findRequest(database, sealer, requestId) : null;
-  return { case: request && (await presentCase(collaborators, call, request)) };
+  const nextCase = await readCase(collaborators, call, requestId);
+  return isRefusal(nextCase) ? nextCase : { case: nextCase };
 }

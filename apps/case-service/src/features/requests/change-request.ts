@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { AuditAction, Election, NoticeKind } from '@voter/contract';
+import type { AuditAction, Election } from '@voter/contract';
+import type { NoticeKind } from '@voter/rules';
 import type { Collaborators } from '../../collaborators';
 import type { Database } from '../../infra/database/database';
 import type { Actor, Call } from '../../infra/http/principal';
@@ -64,7 +65,10 @@ export async function changeRequest(
   });
 
   if (refusal) return refusal;
-  return changed ?? (await findRequest(database, sealer, requestId)) ?? refuse('not_found');
+  if (changed) return changed;
+  // Staff get the case even when nothing was written, and every read of theirs is audited.
+  if (actor.kind === 'staff') await recordAudit(database, call, { action: 'case_read', requestId });
+  return (await findRequest(database, sealer, requestId)) ?? refuse('not_found');
 }
 
 /** For a use case that locks `request` itself. After a refusal, `transaction` must roll back. */

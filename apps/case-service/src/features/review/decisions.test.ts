@@ -121,6 +121,29 @@ test.each([
   });
 });
 
+test('a repeat of a decision succeeds without an idempotency key too', async () => {
+  const { reviewer, request } = await createClaimedCase(service);
+  const { version } = await sendAction(reviewer, 'accept', request);
+
+  expect(await sendAction(reviewer, 'accept', request)).toMatchObject({
+    status: 'accepted',
+    version,
+  });
+});
+
+test('a repeated claim is audited as a read', async () => {
+  const { reviewer, request } = await createClaimedCase(service);
+  await sendAction(reviewer, 'claim', request, {}, 'key');
+  await sendAction(reviewer, 'claim', request, {}, 'key');
+
+  const supervisor = await service.createStaff('supervisor');
+  const { body: audit } = await supervisor.call('GET /review/audit', {
+    query: { actorId: reviewer.staffId },
+  });
+
+  expect(audit.items[0]).toMatchObject({ action: 'case_read', requestId: request.id });
+});
+
 test('on an accepted request, a supervisor cannot unlock the card', async () => {
   const request = await (await createClaimedCase(service)).takeAction('accept');
   const supervisor = await service.createStaff('supervisor');

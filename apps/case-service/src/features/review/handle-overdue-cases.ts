@@ -1,5 +1,6 @@
 import { hasPassed, listOpenObservations, MINUTE_MS, wasNotifiedInTime } from '@voter/rules';
 import type { Collaborators } from '../../collaborators';
+import { DatabaseUnavailableError } from '../../infra/database/connection';
 import { createSystemCall } from '../../infra/http/principal';
 import type { Sweep } from '../../infra/jobs/job';
 import { findObservationMailTime } from '../notices/notice-store';
@@ -8,15 +9,21 @@ import { changeRequest, type ChangeContext, type Decision } from '../requests/ch
 import { decideRejection } from './decisions';
 
 export const overdueHandling: Sweep<
-  Pick<Collaborators, 'clock' | 'database' | 'elections' | 'sealer'>
+  Pick<Collaborators, 'clock' | 'database' | 'elections' | 'logger' | 'sealer'>
 > = {
   name: 'handle-overdue-cases',
   intervalMs: MINUTE_MS,
   async run(collaborators, signal) {
-    const { clock, database } = collaborators;
+    const { clock, database, logger } = collaborators;
     for (const requestId of await listOverdueIds(database, clock.now())) {
       if (signal.aborted) return;
-      await changeRequest(collaborators, createSystemCall(clock.now()), requestId, decideOverdue);
+      try {
+        await changeRequest(collaborators, createSystemCall(clock.now()), requestId, decideOverdue);
+      } catch (error) {
+        if (error instanceof DatabaseUnavailableError) throw error;
+        // One faulty request must not hold up those after it.
+        logger.error({ err: error, requestId }, 'Handling an overdue request failed');
+      }
     }
   },
 };

@@ -2,7 +2,7 @@ import type { Case } from '@voter/contract';
 import { canReleaseClaim } from '@voter/rules';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import { changeRequest } from '../requests/change-request';
-import { readCase } from './read-case';
+import { presentCase } from './present-case';
 import { toStaffContext, type ReviewCollaborators, type StaffCall } from './staff-call';
 
 export async function releaseCase(
@@ -16,5 +16,5 @@ export async function releaseCase(
     if (!canReleaseClaim(request.claim, staff)) return refuse('claimed_by_other');
     return { updates: { claim: null }, auditAction: 'case_released', keepsVersion: true };
   });
-  return isRefusal(result) ? result : readCase(collaborators, call, requestId);
+  return isRefusal(result) ? result : presentCase(collaborators, call, result);
 }

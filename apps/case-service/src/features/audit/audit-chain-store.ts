@@ -12,9 +12,12 @@ export interface ChainLink {
 
 export const CHAIN_BATCH_SIZE = 500;
 
-/** Lets one process at a time extend the chain. */
-export async function lockChain(transaction: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('audit-chain'))`.execute(transaction);
+/** Gives false while another process is extending the chain. */
+export async function tryLockChain(transaction: Database): Promise<boolean> {
+  const { rows } = await sql<{ isLocked: boolean }>`
+    select pg_try_advisory_xact_lock(hashtext('audit-chain')) as "isLocked"
+  `.execute(transaction);
+  return rows[0]?.isLocked === true;
 }
 
 export async function findChainHead(database: Database): Promise<ChainLink | null> {

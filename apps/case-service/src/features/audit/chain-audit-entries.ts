@@ -5,8 +5,8 @@ import {
   CHAIN_BATCH_SIZE,
   findChainHead,
   listUnchainedRows,
-  lockChain,
   saveLinks,
+  tryLockChain,
   type ChainLink,
 } from './audit-chain-store';
 import { CHAIN_START, computeNextLink, formatLink } from './chain-link';
@@ -31,7 +31,7 @@ function chainNextBatch({
   sealer,
 }: Pick<Collaborators, 'database' | 'sealer'>): Promise<ChainLink[]> {
   return runTransaction(database, async (transaction) => {
-    await lockChain(transaction);
+    if (!(await tryLockChain(transaction))) return [];
     let head = (await findChainHead(transaction)) ?? CHAIN_START;
     const links = [];
     for (const row of await listUnchainedRows(transaction)) {

@@ -1,8 +1,11 @@
 import type { PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-/** Connection lost, deadlock, out of resources, shutdown or timeout, a standby, an idle transaction. */
-const TRANSIENT_SQLSTATE = /^(08|40|53|57|25006|25P03)/;
+/**
+ * Connection lost, deadlock, out of resources, shutdown or timeout, a standby, an idle transaction,
+ * and a prepared statement whose columns a migration has changed.
+ */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|25006|25P03|0A000)/;
 
 /** Bounds each connection's memory when a statement's text varies, as with an `in` list. */
 const MAX_PREPARED_STATEMENTS = 500;

@@ -1,5 +1,4 @@
 import { createTransport } from 'nodemailer';
-import pTimeout from 'p-timeout';
 import type { BaseLogger } from 'pino';
 import { z } from 'zod';
 import { MAIL_TIMEOUT_MS, type Mailer } from './mailer';
@@ -41,9 +40,9 @@ export function createSmtpMailer({ url, from, logger }: SmtpOptions): Mailer {
   return {
     async sendMail(to, content) {
       try {
-        await pTimeout(transport.sendMail({ ...content, to: { name: '', address: to } }), {
-          milliseconds: MAIL_TIMEOUT_MS,
-        });
+        // The signal also takes a waiting message out of the pool's queue, so it is not sent late.
+        const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
+        await transport.sendMail({ ...content, to: { name: '', address: to }, signal });
         return 'sent';
       } catch (error) {
         const smtpError = smtpErrorSchema.parse(error);

@@ -73,14 +73,14 @@ test('a worker that exceeds the timeout is killed and replaced', async () => {
   expect(await getWorkerPid()).not.toBe(pid);
 });
 
-test('closing fails the waiting tasks and stops the workers', async () => {
+test('closing answers busy to the unfinished tasks and stops the workers', async () => {
   const { runTask, getWorkerPid, close } = createPool();
   const pid = await getWorkerPid();
   const outcomes = Promise.all([runTask('hang'), runTask('describe')]);
 
   await close();
 
-  expect(await outcomes).toEqual([{ kind: 'failed' }, { kind: 'failed' }]);
+  expect(await outcomes).toEqual([{ kind: 'busy' }, { kind: 'busy' }]);
   expect(isRunning(pid)).toBe(false);
 });
 

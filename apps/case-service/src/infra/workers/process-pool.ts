@@ -59,8 +59,15 @@ export function createProcessPool<Task, Result>(
   const isFull = (): boolean =>
     limit.activeCount + limit.pendingCount >= workerCount + maxQueueLength;
 
+  function reportFailure(error: unknown): TaskOutcome<Result> {
+    // A task that a shutdown interrupted is not at fault, and can be sent again.
+    if (isClosed) return { kind: 'busy' };
+    logger.error({ err: error, workerUrl: workerUrl.href }, 'Worker task failed');
+    return { kind: 'failed' };
+  }
+
   async function runInWorker(task: Task): Promise<TaskOutcome<Result>> {
-    if (isClosed) return { kind: 'failed' };
+    if (isClosed) return { kind: 'busy' };
     try {
       // Tinypool cannot know the worker's return type.
       const result = (await workers.run(task, {
@@ -68,8 +75,7 @@ export function createProcessPool<Task, Result>(
       })) as Result;
       return { kind: 'done', result };
     } catch (error) {
-      logger.error({ err: error, workerUrl: workerUrl.href }, 'Worker task failed');
-      return { kind: 'failed' };
+      return reportFailure(error);
     }
   }
 

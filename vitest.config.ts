@@ -1,11 +1,16 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Generous timeouts: tests assert results, and speed is measured in bench/.
 const timeouts = { testTimeout: 120_000, hookTimeout: 300_000 };
 const globalSetup = 'dev/database-check.ts';
 
+// Each worker runs services with their own pools, and a stock PostgreSQL takes 100 connections.
+const MAX_WORKERS = 4;
+
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
     projects: [
       {
         test: {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS, listOpenModalities, modalities } from '@voter/rules';
 import { expect, test } from 'vitest';
 import { useTestService } from '../../test/support/service';
@@ -25,7 +26,12 @@ test('a start after the deadlines opens every window again', async () => {
 });
 
 test('another election that is current stays current', async () => {
+  const admin = await service.createStaff('admin');
+  const params = { id: randomUUID() };
+  await admin.call('PUT /admin/elections/:id', { params, body: service.election });
+  await admin.call('POST /admin/elections/:id/make-current', { params, body: {} });
+
   await seedAfter(0);
 
-  expect((await service.call('GET /elections/current')).body.id).toBe(service.election.id);
+  expect((await service.call('GET /elections/current')).body.id).toBe(params.id);
 });

@@ -12,6 +12,7 @@ export const auditActions = [
   'case_rejected',
   'case_revoked',
   'case_expired',
+  'case_requeued',
   'observations_extended',
   'observations_withdrawn',
   'note_added',

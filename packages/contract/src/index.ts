@@ -6,7 +6,7 @@ export { MAX_AUTHORITY_PHONES } from './elections';
 export type { Endpoint } from './endpoint';
 export * from './endpoints';
 export type { Locality } from './locations';
-export type { Delivery, Notice, NoticeKind, PushScreen } from './notice';
+export type { Delivery, Notice, PushScreen } from './notice';
 export { idSchema } from './primitives';
 export * from './problem';
 export { queueNames, type CasePage, type CaseSummary, type QueueName } from './queues';

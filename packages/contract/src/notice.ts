@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from './primitives';
 
 const noticeKindSchema = z.enum(noticeKinds);
-export type NoticeKind = z.infer<typeof noticeKindSchema>;
 
 const deliverySchema = z.object({
   outcome: z.enum(['pending', 'sent', 'failed', 'skipped']),

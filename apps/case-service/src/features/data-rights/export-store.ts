@@ -1,19 +1,13 @@
 import type { AccountExport } from '@voter/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../infra/database/database';
+import { hasPassword } from '../sign-in/identity-store';
 
 /** Says which credentials exist, and gives none of them. */
 export async function summarizeSignIn(
   database: Database,
   authUserId: string,
 ): Promise<AccountExport['signIn']> {
-  const identityWithPassword = await database
-    .selectFrom('identities')
-    .select('auth_user_id')
-    .where('auth_user_id', '=', authUserId)
-    .where('sealed_password_hash', 'is not', null)
-    .executeTakeFirst();
-
   // A session is a grant, and lasts as long as its newest token.
   const sessions = await database
     .selectFrom('oidc_records as token')
@@ -24,7 +18,7 @@ export async function summarizeSignIn(
     .execute();
 
   return {
-    hasPassword: identityWithPassword !== undefined,
+    hasPassword: await hasPassword(database, authUserId),
     sessions: sessions.map(({ expiresAt }) => ({ expiresAt: expiresAt.toISOString() })),
   };
 }

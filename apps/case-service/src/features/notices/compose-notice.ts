@@ -1,4 +1,4 @@
-import type { Election, NoticeKind, PushScreen } from '@voter/contract';
+import type { Election, PushScreen } from '@voter/contract';
 import {
   describeTarget,
   formatInstant,
@@ -8,6 +8,7 @@ import {
   wording,
   type Locale,
   type ReasonCode,
+  type NoticeKind,
 } from '@voter/rules';
 import type { MailContent } from '../../infra/mail/mailer';
 import { renderMail, type MailBlock } from '../../infra/mail/render-mail';

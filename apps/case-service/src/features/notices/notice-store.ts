@@ -1,5 +1,5 @@
-import type { Notice, NoticeKind } from '@voter/contract';
-import { addMilliseconds } from '@voter/rules';
+import type { Notice } from '@voter/contract';
+import { addMilliseconds, type NoticeKind } from '@voter/rules';
 import { sql } from 'kysely';
 import type { Database } from '../../infra/database/database';
 

@@ -1,5 +1,4 @@
-import type { NoticeKind } from '@voter/contract';
-import type { Locale } from '@voter/rules';
+import type { Locale, NoticeKind } from '@voter/rules';
 
 const es = {
   /** A push message is exactly a `title` and a `summary`, so neither may hold personal data. */

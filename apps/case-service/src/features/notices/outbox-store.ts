@@ -1,4 +1,5 @@
-import type { Delivery, NoticeKind } from '@voter/contract';
+import type { Delivery } from '@voter/contract';
+import type { NoticeKind } from '@voter/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infra/database/database';
 

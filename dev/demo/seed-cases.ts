@@ -27,7 +27,7 @@ export async function seedCases(
     service.clock.moveTo(at);
     await CASE_ACTIONS[action](context);
     // Not every job: on a resumed run, the overdue job could reject a case that has steps left.
-    await mailDelivery.run(service.collaborators, new AbortController().signal);
+    await mailDelivery.run(service.collaborators, new AbortController().signal, () => false);
   }
   service.clock.moveTo(null);
 }

@@ -27,6 +27,7 @@ import { createGeocoder } from './infra/geocoding/geocoder';
 import { registerHealthRoutes } from './infra/http/health';
 import { createRouter, type Router } from './infra/http/router';
 import { createHttpServer } from './infra/http/server';
+import { createSpikeDetector } from './infra/http/spike-detector';
 import { createJobRunner, type JobRunner } from './infra/jobs/job-runner';
 import { openStorage } from './infra/storage';
 
@@ -78,7 +79,7 @@ export async function buildService(adapters: Adapters): Promise<Service> {
   addStaffRoutes(router, collaborators);
   addReceiptRoutes(router, collaborators);
 
-  const jobRunner = createJobRunner(collaborators, sweeps);
+  const jobRunner = createJobRunner(collaborators, sweeps, createSpikeDetector(http.server));
 
   async function close(): Promise<void> {
     await Promise.all([http.close(), jobRunner.stop()]);

@@ -3,7 +3,8 @@ import { DAY_MS, formatInstant, wording } from '@voter/rules';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createClaimedCase } from '../../../../../test/support/cases';
 import { useTestService } from '../../../../../test/support/service';
-import { listNotices } from './notice-store';
+import { mailDelivery } from './deliver-mail';
+import { insertNotice, listNotices } from './notice-store';
 import { leaseDueNotices } from './outbox-store';
 
 const service = useTestService();
@@ -191,4 +192,19 @@ test('an erased account gets no more mail', async () => {
 
   expect(await deliverMailTo(applicant)).toEqual([]);
   expect((await listNotices(service.database, id)).at(-1).email.outcome).toBe('skipped');
+});
+
+test('a pass that must yield still sends one batch', async () => {
+  await service.runDueJobs();
+  const { applicant, request } = await createSubmittedRequest();
+  // A batch takes only the oldest pending notice of a request.
+  await insertNotice(service.database, {
+    requestId: request.id,
+    kind: 'accepted',
+    createdAt: new Date(),
+  });
+
+  await mailDelivery.run(service.collaborators, new AbortController().signal, () => true);
+
+  expect(service.mail.messages.filter(({ to }) => to === applicant.email)).toHaveLength(1);
 });

@@ -24,7 +24,7 @@ type MailCollaborators = Pick<
 export const mailDelivery: Sweep<MailCollaborators> = {
   name: 'deliver-mail',
   intervalMs: 500,
-  async run(collaborators, signal) {
+  async run(collaborators, signal, shouldYield) {
     const { clock, database } = collaborators;
     while (!signal.aborted) {
       const notices = await leaseDueNotices(database, 'email', BATCH_SIZE);
@@ -34,6 +34,7 @@ export const mailDelivery: Sweep<MailCollaborators> = {
       await saveDeliveryResults(database, 'email', results, now);
       // During an outage, one batch a pass is enough to notice its end.
       if (results.every(({ outcome }) => outcome === 'pending')) return;
+      if (shouldYield()) return;
     }
   },
 };

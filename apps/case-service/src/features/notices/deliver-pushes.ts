@@ -20,13 +20,14 @@ type PushCollaborators = Pick<Collaborators, 'clock' | 'database' | 'push' | 'se
 export const pushDelivery: Sweep<PushCollaborators> = {
   name: 'deliver-pushes',
   intervalMs: 500,
-  async run(collaborators, signal) {
+  async run(collaborators, signal, shouldYield) {
     while (!signal.aborted) {
       const notices = await leaseDueNotices(collaborators.database, 'push', MAX_PUSH_BATCH_SIZE);
       if (notices.length === 0) return;
       const results = await pushNotices(collaborators, notices);
       // Expo is down or asks for a lower rate, so the next batch waits for the next pass.
       if (results.some(({ outcome }) => outcome === 'pending')) return;
+      if (shouldYield()) return;
     }
   },
 };

@@ -48,3 +48,14 @@ test('stopping aborts the pass in progress and waits for it', async () => {
   await runner.stop();
   expect(run).toHaveResolvedTimes(1);
 });
+
+test.each([
+  ['start', true],
+  ['runDueJobs', false],
+])('under a spike, a pass run by %s is told to yield: %s', async (method, expected) => {
+  const run = vi.fn(async (_collaborators, _signal, shouldYield) => shouldYield());
+  const runner = createJobRunner({}, [{ name: 'sample', intervalMs: 10, run }], () => true);
+  await runner[method]();
+  await runner.stop();
+  expect(run).toHaveLastResolvedWith(expected);
+});

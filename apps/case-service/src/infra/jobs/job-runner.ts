@@ -4,6 +4,8 @@ import pLimit from 'p-limit';
 import type { Logger } from '../logger';
 import type { Sweep } from './job';
 
+const MIN_SPIKE_INTERVAL_MS = 2000;
+
 export interface JobRunner {
   /** Repeats every sweep in the background until `stop`. */
   start: () => void;
@@ -16,6 +18,7 @@ export interface JobRunner {
 export function createJobRunner<Collaborators extends { logger: Logger }>(
   collaborators: Collaborators,
   sweeps: Sweep<Collaborators>[],
+  isUnderSpike = (): boolean => false,
 ): JobRunner {
   const shutdown = new AbortController();
   const { signal } = shutdown;
@@ -25,7 +28,11 @@ export function createJobRunner<Collaborators extends { logger: Logger }>(
   // Passes of one sweep never overlap, so `runDueJobs` also waits for a background pass.
   const serialSweeps = sweeps.map((sweep) => {
     const runSerially = pLimit(1);
-    return { ...sweep, run: () => runSerially(() => sweep.run(collaborators, signal)) };
+    return {
+      ...sweep,
+      run: (shouldYield: () => boolean) =>
+        runSerially(() => sweep.run(collaborators, signal, shouldYield)),
+    };
   });
 
   async function repeatSweep({
@@ -34,10 +41,11 @@ export function createJobRunner<Collaborators extends { logger: Logger }>(
     run,
   }: (typeof serialSweeps)[number]): Promise<void> {
     while (!signal.aborted) {
-      await run().catch((error: unknown) => {
+      await run(isUnderSpike).catch((error: unknown) => {
         collaborators.logger.error({ err: error, task: name }, 'Background task failed');
       });
-      await delay(intervalMs, undefined, { signal }).catch(() => undefined);
+      const delayMs = isUnderSpike() ? Math.max(intervalMs, MIN_SPIKE_INTERVAL_MS) : intervalMs;
+      await delay(delayMs, undefined, { signal }).catch(() => undefined);
     }
   }
 
@@ -46,7 +54,7 @@ export function createJobRunner<Collaborators extends { logger: Logger }>(
       loops.push(...serialSweeps.map(repeatSweep));
     },
     async runDueJobs() {
-      for (const sweep of serialSweeps) await sweep.run();
+      for (const sweep of serialSweeps) await sweep.run(() => false);
     },
     async stop() {
       shutdown.abort();

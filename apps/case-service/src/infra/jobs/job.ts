@@ -5,5 +5,10 @@
 export interface Sweep<Collaborators> {
   name: string;
   intervalMs: number;
-  run: (collaborators: Collaborators, signal: AbortSignal) => Promise<void>;
+  run: (
+    collaborators: Collaborators,
+    signal: AbortSignal,
+    /** True while calls need the CPU. Work that can wait then ends its pass after one batch. */
+    shouldYield: () => boolean,
+  ) => Promise<void>;
 }

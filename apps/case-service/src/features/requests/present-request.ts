@@ -39,7 +39,7 @@ export async function presentRequest(
     cancelReason: cancellation?.reason ?? null,
     cancelDetails: cancellation?.details ?? null,
     rejection: request.rejection,
-    card: { ...request.card, frontImageId, backImageId },
+    card: { frontImageId, backImageId, ...request.card },
     person: request.person,
     address: request.address,
     documents: request.documents.map((document) => {

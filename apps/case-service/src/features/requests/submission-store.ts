@@ -23,7 +23,7 @@ interface SubmissionRows {
   mediaIds: string[];
 }
 
-const insertInBatch = createBatchedQuery(insertSubmissions);
+const insertInBatch = createBatchedQuery(insertSubmissions, { collectionMs: 5 });
 
 /**
  * Writes the request with its audit entry and notice, attaches its uploads and copies its phone to

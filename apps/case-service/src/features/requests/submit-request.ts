@@ -76,7 +76,7 @@ function parseDraft(
     .map(({ kind }) => ({ path: kind, code: 'repeated' }));
   if (errors.length > 0) return refuse('invalid', { errors });
 
-  return { id, election, modality, content: { ...tidyRequestFields(submission), mediaIds } };
+  return { id, election, modality, content: { mediaIds, ...tidyRequestFields(submission) } };
 }
 
 function checkDraft(

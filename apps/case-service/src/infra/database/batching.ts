@@ -12,20 +12,29 @@ type BatchQuery<Input, Output> = (
 ) => Promise<Output[]>;
 
 /**
- * Merges the calls that arrive in one turn of the event loop into one `runBatch`. No call waits for
- * a later one, so batches grow only under load. Nothing is cached.
+ * Merges the calls that arrive in one turn of the event loop into one `runBatch`. A lone call is not
+ * delayed. After a batch of several, the next one collects for `collectionMs`. Nothing is cached.
  */
 export function createBatchedQuery<Input extends object, Output>(
   runBatch: BatchQuery<Input, Output>,
+  { collectionMs }: { collectionMs: number },
 ): (database: Database, input: Input) => Promise<Output> {
   const loaders = new WeakMap<Database, DataLoader<Input, Output>>();
 
   function createLoader(database: Database): DataLoader<Input, Output> {
-    const loader = new DataLoader<Input, Output>((inputs) => runBatch(database, inputs), {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: setImmediate,
-    });
+    let lastBatchSize = 0;
+    const loader = new DataLoader<Input, Output>(
+      (inputs) => {
+        lastBatchSize = inputs.length;
+        return runBatch(database, inputs);
+      },
+      {
+        cache: false,
+        maxBatchSize: MAX_BATCH_SIZE,
+        batchScheduleFn: (dispatch) =>
+          lastBatchSize > 1 ? setTimeout(dispatch, collectionMs) : setImmediate(dispatch),
+      },
+    );
     loaders.set(database, loader);
     return loader;
   }

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Generous timeouts: tests assert results, and speed is measured in bench/.
-const timeouts = { testTimeout: 120_000, hookTimeout: 300_000 };
+const common = { testTimeout: 120_000, hookTimeout: 300_000, expect: { requireAssertions: true } };
 const globalSetup = 'dev/database-check.ts';
 
 // Each worker runs services with their own pools, and a stock PostgreSQL takes 100 connections.
@@ -14,7 +14,7 @@ export default defineConfig({
     projects: [
       {
         test: {
-          ...timeouts,
+          ...common,
           name: 'unit',
           include: ['packages/**/*.test.ts', 'apps/{applicant,back-office}/**/*.test.ts'],
           exclude: ['**/node_modules/**', '**/*.native.test.ts'],
@@ -22,7 +22,7 @@ export default defineConfig({
       },
       {
         test: {
-          ...timeouts,
+          ...common,
           name: 'service',
           globalSetup,
           include: ['{apps/case-service,dev,test}/**/*.test.ts'],
@@ -31,7 +31,7 @@ export default defineConfig({
       },
       {
         test: {
-          ...timeouts,
+          ...common,
           name: 'operations',
           globalSetup,
           include: ['test/operations/**/*.test.ts'],

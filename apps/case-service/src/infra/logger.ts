@@ -13,19 +13,11 @@ export function createLogger(level: LevelWithSilent, destination: DestinationStr
 const ATOMIC_WRITE_BYTES = 4096;
 /** Lines past this backlog are dropped, so that a stalled log collector cannot exhaust memory. */
 const MAX_BACKLOG_BYTES = 16 * 1024 * 1024;
-/** Lines wait up to this long to share a write. */
-const FLUSH_INTERVAL_MS = 50;
 
 export function createStandardOutputLogger(level: LevelWithSilent): Logger {
   return createLogger(
     level,
-    pino.destination({
-      sync: false,
-      minLength: ATOMIC_WRITE_BYTES - 1,
-      periodicFlush: FLUSH_INTERVAL_MS,
-      maxWrite: ATOMIC_WRITE_BYTES,
-      maxLength: MAX_BACKLOG_BYTES,
-    }),
+    pino.destination({ sync: false, maxWrite: ATOMIC_WRITE_BYTES, maxLength: MAX_BACKLOG_BYTES }),
   );
 }
 

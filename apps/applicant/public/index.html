@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="preload" href="/elections/current" as="fetch" crossorigin />
     <style>
       html,
       body,

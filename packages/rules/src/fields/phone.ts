@@ -15,6 +15,8 @@ const RETIRED_MEXICAN_PREFIX = /^\+52(?:1|01|044|045)(?=\d{10}$)/;
  */
 export function tidyPhone(text: string, dialingCountry = ''): string {
   const typed = tidyCode(text).replace(/[()]/g, '').replace(/^00/, '+');
+  // Forms tidy an empty phone on every keystroke, and the parser is slow to refuse it.
+  if (!typed) return typed;
   const defaultCountry = isSupportedCountry(dialingCountry) ? dialingCountry : undefined;
   const parsed = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
   return parsed ? parsed.number.replace(RETIRED_MEXICAN_PREFIX, '+52') : typed;

@@ -29,7 +29,7 @@ export function readImageHeader(content: Uint8Array): Promise<Metadata | null> {
 }
 
 /** Re-encodes an image upright, opaque, in sRGB, within the size limit and without metadata. */
-export function encodeImage({ format, content }: Omit<ImageTask, 'isSignature'>): Promise<Buffer> {
+function encodeImage({ format, content }: Omit<ImageTask, 'isSignature'>): Promise<Buffer> {
   // Many phones write JPEGs that draw harmless decoder warnings, which sharp refuses by default.
   return sharp(content, { failOn: 'error', autoOrient: true })
     .resize(MAX_IMAGE_SIDE_PIXELS, MAX_IMAGE_SIDE_PIXELS, {

@@ -39,20 +39,30 @@ export async function readSide(
   const regions = findTextRegions(chains, photo.frame);
   const reading: SideReading = { photo, regions, recognizedLines };
 
-  // The zone's large, well-spaced characters form chains, so a back rarely needs the detector.
-  const untriedBlocks = findMrzBlocks(chains);
-  if (expectedSide === 'back') reading.mrz = await readMrz(untriedBlocks.splice(0), readLine);
+  async function tryBack(lines: readonly Box[]): Promise<void> {
+    if (reading.front) return;
+    const mrz = await readMrz(findMrzBlocks(lines), readLine);
+    if (mrz && (!reading.mrz || scoreMrz(mrz) > scoreMrz(reading.mrz))) reading.mrz = mrz;
+  }
+
+  let hasTriedChains = false;
+  /** The zone's large, well-spaced characters form chains, so a back rarely needs the detector. */
+  async function tryChainsOnce(): Promise<void> {
+    if (!hasTriedChains) await tryBack(chains);
+    hasTriedChains = true;
+  }
 
   async function readView({ box, scale }: View): Promise<Box[]> {
     const lines = await detectLines(photo, box, scale, models);
     if (!reading.mrz) reading.front = await readFront(photo, lines, readLine, reading.front);
-    if (!reading.front) {
-      const mrz = await readMrz([...findMrzBlocks(lines), ...untriedBlocks.splice(0)], readLine);
-      if (mrz && (!reading.mrz || scoreMrz(mrz) > scoreMrz(reading.mrz))) reading.mrz = mrz;
-    }
+    await tryChainsOnce();
+    const mayBeBack =
+      expectedSide === 'back' || recognizedLines.some(({ text }) => text.includes('<<'));
+    if (mayBeBack && !isComplete(reading)) await tryBack(lines);
     return lines;
   }
 
+  if (expectedSide === 'back') await tryChainsOnce();
   for (const view of isComplete(reading) ? [] : listViews(regions, photo.frame)) {
     const lines = await readView(view);
     if (!reading.front && !reading.mrz) continue;

@@ -24,5 +24,14 @@ export function maxBy<Item>(
   items: readonly Item[],
   getKey: (item: Item) => number,
 ): Item | undefined {
-  return sortBy(items, (item) => -getKey(item))[0];
+  let best = items[0];
+  let bestKey = -Infinity;
+  for (const item of items) {
+    const key = getKey(item);
+    if (key > bestKey) {
+      best = item;
+      bestKey = key;
+    }
+  }
+  return best;
 }

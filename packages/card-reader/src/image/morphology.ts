@@ -42,3 +42,15 @@ function invertInPlace(image: GrayImage): GrayImage {
 export function closeImage(image: GrayImage, radius: number): GrayImage {
   return invertInPlace(dilateImage(invertInPlace(dilateImage(image, radius)), radius));
 }
+
+/** Halves the image, keeping the brightest of each four pixels. */
+export function poolMaximum({ pixels, width, height }: GrayImage): GrayImage {
+  const pooled = createImage((width + 1) >> 1, (height + 1) >> 1);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const index = (y >> 1) * pooled.width + (x >> 1);
+      pooled.pixels[index] = Math.max(pooled.pixels[index] ?? 0, pixels[y * width + x] ?? 0);
+    }
+  }
+  return pooled;
+}

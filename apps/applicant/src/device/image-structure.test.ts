@@ -27,7 +27,9 @@ describe.each([
   test('is truncated wherever it is cut', () => {
     const lengths = fc.integer({ min: 8, max: bytes.length - 1 });
     fc.assert(
-      fc.property(lengths, (length) => isImageTruncated(bytes.subarray(0, length))),
+      fc.property(lengths, (length) => {
+        expect(isImageTruncated(bytes.subarray(0, length))).toBe(true);
+      }),
       { seed: 1 },
     );
   });

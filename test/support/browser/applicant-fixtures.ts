@@ -16,6 +16,8 @@ export const test = base.extend<ApplicantFixtures>({
 
   app: async ({ page, stack, locale, modality }, use) => {
     await signInToApp(page, stack);
-    await use(createApplicantApp(page, { locale: locale.slice(0, 2), modality }));
+    const app = createApplicantApp(page, { locale: locale.slice(0, 2), modality });
+    await app.waitForSave();
+    await use(app);
   },
 });

@@ -12,6 +12,7 @@ export const test = base.extend({
   app: async ({ page, stack, locale, claimed }, use) => {
     await signInToApp(page, stack, claimed.applicant.email);
     const app = createApplicantApp(page, { locale: locale.slice(0, 2) });
+    await app.waitForSave();
 
     /** Loads the request's detail, or with `suffix` one of its actions, by URL. */
     async function openRequest(suffix = '') {

@@ -6,12 +6,13 @@ import type { LetterSpan } from './segment-letters';
 const MARK_ROWS = [CAP_TOP - 5, CAP_TOP - 6, CAP_TOP - 7];
 const UPPER_ROWS = [CAP_TOP - 9, CAP_TOP - 10, CAP_TOP - 11, CAP_TOP - 12];
 // Darkness relative to the strokes of the letters.
+const MAX_SURE_BLANK_INK = 0.3;
 const MAX_BACKGROUND_INK = 0.36;
 const MARK_INK = 0.5;
 const MIN_SURE_MARK_INK = 0.6;
 const MIN_STROKE_INK = 0.3;
 // Below this cap height in photo pixels, a mark can vanish altogether.
-const MIN_CAP_HEIGHT = 8;
+const MIN_CAP_HEIGHT = 11;
 
 /** The darkest ink within `span` in rows `y` and `y + 1`. */
 function measurePeakInk(strip: InkStrip, { left, right }: LetterSpan, y: number): number {
@@ -37,7 +38,7 @@ export function detectMark(strip: InkStrip, letter: LetterSpan): Estimate<boolea
   const measureRow = (y: number): number => measurePeakInk(strip, markSpan, y) / strokeInk;
   const markInk = Math.max(...MARK_ROWS.map(measureRow));
   const isIsolated = Math.min(...UPPER_ROWS.map(measureRow)) < MAX_BACKGROUND_INK;
-  const isClear = markInk < MAX_BACKGROUND_INK || (markInk > MIN_SURE_MARK_INK && isIsolated);
+  const isClear = markInk < MAX_SURE_BLANK_INK || (markInk > MIN_SURE_MARK_INK && isIsolated);
   return {
     value: markInk > MARK_INK,
     isSure: isClear && strip.scale * CAP_HEIGHT >= MIN_CAP_HEIGHT,

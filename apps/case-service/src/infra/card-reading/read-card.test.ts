@@ -131,3 +131,13 @@ describe('advice', () => {
     expect(reading.advice).toMatchObject([{ code: 'too_small' }, { code: 'too_small' }]);
   });
 });
+
+test.each([
+  ['faint', 1_000_101],
+  ['too small to see', 1_000_134],
+])('a name whose accent is %s is right or unsure', async (_description, seed) => {
+  const person = generatePerson(seed, { validityYear: 2033 });
+  const card = await renderCardPhotos({ seed, person, tier: 'hard', fontSet: 'held-out' });
+
+  expect(listUnmarkedErrors(await readPhotos(card), card.expected)).toEqual([]);
+});

@@ -66,17 +66,24 @@ export async function saveDeliveryResults(
 ): Promise<void> {
   const failureCount = sql.ref(`${channel}_failure_count`);
   const retryDelay = sql`least(${failureCount}, ${sql.lit(MAX_RETRY_DELAY_SECONDS)}) * interval '1 second'`;
+  // Mail and push update the same rows, so both lock them in one order to avoid a deadlock.
   await sql`
+    with result as materialized (
+      select request_id, sequence, outcome
+      from unnest(
+        ${results.map(({ requestId }) => requestId)}::uuid[],
+        ${results.map(({ sequence }) => sequence)}::bigint[],
+        ${results.map(({ outcome }) => outcome)}::text[]
+      ) as attempt (request_id, sequence, outcome)
+      join notices using (request_id, sequence)
+      order by request_id, sequence for update of notices
+    )
     update notices set
       ${sql.ref(`${channel}_outcome`)} = outcome,
       ${sql.ref(`${channel}_at`)} = case when outcome <> 'pending' then ${attemptedAt}::timestamptz end,
       ${sql.ref(`${channel}_due_at`)} = case when outcome = 'pending' then now() + ${retryDelay} end,
       ${failureCount} = ${failureCount} + (outcome = 'pending')::integer
-    from unnest(
-      ${results.map(({ requestId }) => requestId)}::uuid[],
-      ${results.map(({ sequence }) => sequence)}::bigint[],
-      ${results.map(({ outcome }) => outcome)}::text[]
-    ) as result (request_id, sequence, outcome)
+    from result
     where notices.request_id = result.request_id and notices.sequence = result.sequence
   `.execute(database);
 }

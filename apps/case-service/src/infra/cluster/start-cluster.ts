@@ -14,8 +14,13 @@ const WORKER_ENVIRONMENT_DEFAULTS = {
   UV_THREADPOOL_SIZE: 16,
   // Without these, glibc keeps the memory of freed file buffers.
   MALLOC_ARENA_MAX: 2,
-  MALLOC_MMAP_THRESHOLD_: 1024 * 1024,
+  MALLOC_MMAP_THRESHOLD_: 4 * 1024 * 1024,
+  // A fixed mmap threshold also fixes this one, at a size that returns pages after every call.
+  MALLOC_TRIM_THRESHOLD_: 16 * 1024 * 1024,
 };
+
+/** In a larger young generation, a call's objects die before V8 has to copy them. */
+const WORKER_V8_FLAGS = ['--max-semi-space-size=32'];
 
 interface ClusterOptions {
   /** A module that listens after `waitForListenMessage`, and exits after SIGTERM. */
@@ -71,7 +76,10 @@ export async function startCluster(options: ClusterOptions): Promise<Cluster> {
     }
   }
 
-  cluster.setupPrimary({ exec: fileURLToPath(workerUrl) });
+  cluster.setupPrimary({
+    exec: fileURLToPath(workerUrl),
+    execArgv: [...WORKER_V8_FLAGS, ...process.execArgv],
+  });
   await startWorkers(processCount);
 
   return {

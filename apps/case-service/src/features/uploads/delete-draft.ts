@@ -1,6 +1,6 @@
-import { runTransaction } from '../../infra/database/transaction';
 import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
-import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
+import { writeOnce } from '../../infra/idempotency/write-once';
+import { refuse, type Refusal } from '../../infra/refusal';
 import { recordAudit } from '../audit/audit-store';
 import { tryDeleteFiles, type DeletionCollaborators } from './delete-files';
 import { deleteUnattachedUploads } from './deletion-store';
@@ -13,19 +13,24 @@ export async function deleteDraft(
   requestId: string,
 ): Promise<Refusal | null> {
   const { accountId } = call.actor;
-  const mediaIds = await runTransaction(collaborators.database, async (transaction) => {
-    // Deleting first waits for a concurrent submission, which the status then includes.
-    const deletedIds = await deleteUnattachedUploads(transaction, { accountId, requestId });
-    const status = await findOwnRequestStatus(transaction, accountId, requestId);
-    if (!status) return refuse('not_found');
-    if (status !== 'draft') return refuse('wrong_status');
-    if (deletedIds.length > 0) {
-      await recordAudit(transaction, call, { action: 'draft_deleted', requestId });
-    }
-    return deletedIds;
-  });
-  if (isRefusal(mediaIds)) return mediaIds;
+  let deletedIds: string[] = [];
+  const refusal = await writeOnce(
+    collaborators.database,
+    call.idempotencyKey,
+    async (transaction) => {
+      // Deleting first waits for a concurrent submission, which the status then includes.
+      deletedIds = await deleteUnattachedUploads(transaction, { accountId, requestId });
+      const status = await findOwnRequestStatus(transaction, accountId, requestId);
+      if (!status) return refuse('not_found');
+      if (status !== 'draft') return refuse('wrong_status');
+      if (deletedIds.length > 0) {
+        await recordAudit(transaction, call, { action: 'draft_deleted', requestId });
+      }
+      return null;
+    },
+  );
+  if (refusal) return refusal;
 
-  await tryDeleteFiles(collaborators, mediaIds);
+  await tryDeleteFiles(collaborators, deletedIds);
   return null;
 }

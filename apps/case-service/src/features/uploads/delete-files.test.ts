@@ -24,6 +24,14 @@ describe('deleting a draft', () => {
     expect(await listStoredMediaIds(service)).toContain(keptId);
   });
 
+  test('keeps a later upload when it is repeated', async () => {
+    const options = { params: { id: randomUUID() }, idempotencyKey: 'key' };
+    await applicant.call('DELETE /requests/:id', options);
+    const laterId = await applicant.uploadFile(options.params.id, 'signature');
+    expect((await applicant.call('DELETE /requests/:id', options)).status).toBe(204);
+    expect(await listStoredMediaIds(service)).toContain(laterId);
+  });
+
   test('succeeds for an id that has no uploads', async () => {
     expect((await deleteDraft(randomUUID())).status).toBe(204);
   });

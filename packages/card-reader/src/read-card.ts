@@ -12,7 +12,7 @@ const OWN_FIELDS: Record<CardSide, ReadableField[]> = {
   back: ['cic', 'ocr'],
 };
 
-/** A photo that gave its fields gets no advice, however poor it looks. */
+/** A photo that gave its fields, with no unsure code, gets no advice, however poor it looks. */
 function listAdvice(
   readings: Record<CardSide, SideReading>,
   { fields, unsure }: ResolvedFields,

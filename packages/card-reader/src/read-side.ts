@@ -10,7 +10,7 @@ import { createPhoto, type Photo } from './image/photo';
 import { detectLines } from './locate/detect-lines';
 import { findLetterChains } from './locate/letter-chains';
 import { findColumnRegion, findTextRegions, type TextRegion } from './locate/text-regions';
-import { listViews, widenView, type View } from './locate/views';
+import { listViews, createWideView, type View } from './locate/views';
 import type { ModelRunner } from './model-runner';
 import { createLineReader, type RecognizedLine } from './text/line-reader';
 
@@ -63,11 +63,13 @@ export async function readSide(
   }
 
   if (expectedSide === 'back') await tryChainsOnce();
-  for (const view of isComplete(reading) ? [] : listViews(regions, photo.frame)) {
+  if (isComplete(reading)) return reading;
+
+  for (const view of listViews(regions, photo.frame)) {
     const lines = await readView(view);
     if (!reading.front && !reading.mrz) continue;
     const region = findColumnRegion(lines) ?? view.region;
-    if (region && !isComplete(reading)) await readView(widenView(region, photo.frame));
+    if (region && !isComplete(reading)) await readView(createWideView(region, photo.frame));
     break;
   }
   return reading;

@@ -18,6 +18,9 @@ const MAX_GAP_IN_CAP_HEIGHTS = 10;
 const MAX_ANGLE_DIFFERENCE = 0.07;
 const MIN_PITCH_IN_CAP_HEIGHTS = 1.1;
 const MAX_PITCH_IN_CAP_HEIGHTS = 2.8;
+// From the center of a line to the farther end of an adjacent one.
+const MAX_END_OFFSET_IN_LINE_WIDTHS = 0.6;
+const MAX_ISOLATION_BONUS = 0.4;
 
 export type MrzBlock = readonly [Box, Box, Box];
 
@@ -35,7 +38,7 @@ function findAdjacentLine(line: Box, direction: number, lines: readonly Box[]): 
     return (
       pitch > MIN_PITCH_IN_CAP_HEIGHTS &&
       pitch < MAX_PITCH_IN_CAP_HEIGHTS &&
-      Math.abs(offset.x) + other.width / 2 < 0.6 * line.width
+      Math.abs(offset.x) + other.width / 2 < MAX_END_OFFSET_IN_LINE_WIDTHS * line.width
     );
   });
   const nearest = maxBy(adjacentLines, (other) => other.width / toBoxOffset(line, other).y ** 2);
@@ -65,9 +68,10 @@ function listCandidates(fullLine: Box, lines: readonly Box[]): Candidate[] {
     const isolation = Math.min(getLengthError(stack[index - 2]), getLengthError(stack[index + 2]));
     const lengthError = Math.max(...[top, middle, bottom].map(getLengthError));
     // The first or last character is often missing from a line's box.
-    const extend = (line: Box): Box => padBox(extendLine(line, fullLine), fullLine.height / 2, 0);
-    const block = [extend(top), extend(middle), extend(bottom)] as const;
-    return [{ block, cost: lengthError + aspectError - Math.min(isolation, 0.4) }];
+    const extendRow = (line: Box): Box =>
+      padBox(extendLine(line, fullLine), fullLine.height / 2, 0);
+    const block = [extendRow(top), extendRow(middle), extendRow(bottom)] as const;
+    return [{ block, cost: lengthError + aspectError - Math.min(isolation, MAX_ISOLATION_BONUS) }];
   });
 }
 

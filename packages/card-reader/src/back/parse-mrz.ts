@@ -14,12 +14,25 @@ import { createTemplate, matchTemplate, restrictDistribution } from '../text/tem
 
 const CHECK_DIGIT_WEIGHTS = [7, 3, 1];
 const OPTIONAL_DATA_LENGTH = 11;
-const CIC_TEMPLATE = createTemplate(`MEX${'9'.repeat(CIC_LENGTH + 1)}<`);
+const MAX_CIC_ERROR_COUNT = 2.5;
+const MAX_OCR_ERROR_COUNT = 1.5;
+const MAX_DATES_ERROR_COUNT = 2.5;
+// In character pitches.
+const MAX_REGULAR_ADVANCE = 1.75;
+const ADVANCE_TOLERANCE = 0.7;
+const DROPPED_FILLER: Distribution = { [FILLER]: 0.5 };
+const CERTAIN_FILLER: Distribution = { [FILLER]: 1 };
+
+const COUNTRY_CODE = 'MEX';
+/** YYMMDD and a check digit. */
+const DATE_MASK = '9999999';
+const SEX_INDEX = DATE_MASK.length;
+const CIC_TEMPLATE = createTemplate(`${COUNTRY_CODE}${'9'.repeat(CIC_LENGTH + 1)}<`);
 const OCR_TEMPLATE = createTemplate(`<${'9'.repeat(OCR_LENGTH)}`);
 const DATES_TEMPLATE = [
-  ...createTemplate('9999999'),
+  ...createTemplate(DATE_MASK),
   sexes.join('') + FILLER,
-  ...createTemplate('9999999MEX'),
+  ...createTemplate(DATE_MASK + COUNTRY_CODE),
 ];
 
 export interface MrzNumber {
@@ -65,14 +78,16 @@ function toMrzNumber(digitsAndCheckDigit: readonly Distribution[]): MrzNumber {
 function fillGaps(glyphs: readonly Glyph[]): Glyph[] {
   const advances = glyphs.map((glyph, index) => (glyphs[index + 1]?.x ?? glyph.x) - glyph.x);
   const median = getQuantile(advances, 0.5);
-  const regularAdvances = advances.filter((advance) => advance > 0 && advance < 1.75 * median);
+  const regularAdvances = advances.filter(
+    (advance) => advance > 0 && advance < MAX_REGULAR_ADVANCE * median,
+  );
   const pitch = sum(regularAdvances) / regularAdvances.length;
 
   return glyphs.flatMap((glyph, index) => {
-    const droppedCount = Math.floor((advances[index] ?? 0) / pitch - 0.7);
+    const droppedCount = Math.floor((advances[index] ?? 0) / pitch - ADVANCE_TOLERANCE);
     // Runs of fillers are what the model drops from a legible line.
     const isInFillerRun = getLineText(glyphs.slice(index, index + 2)).includes(FILLER);
-    const dropped: Glyph = { ...glyph, distribution: isInFillerRun ? { [FILLER]: 0.5 } : {} };
+    const dropped: Glyph = { ...glyph, distribution: isInFillerRun ? DROPPED_FILLER : {} };
     return [glyph, ...Array.from({ length: droppedCount }, () => dropped)];
   });
 }
@@ -86,24 +101,18 @@ function parseTail(glyphs: readonly Glyph[]): Distribution[] {
 
 export function parseMrz(lines: readonly (readonly Glyph[])[]): Mrz {
   const [firstLine = [], secondLine = [], thirdLine = []] = lines.map(fillGaps);
-  const cic = matchTemplate(firstLine, CIC_TEMPLATE, 2.5)?.distributions.slice(3, -1);
-  const ocrMatch = matchTemplate(firstLine, OCR_TEMPLATE, 1.5);
+  const cicMatch = matchTemplate(firstLine, CIC_TEMPLATE, MAX_CIC_ERROR_COUNT);
+  const cic = cicMatch?.distributions.slice(COUNTRY_CODE.length, -1);
+  const ocrMatch = matchTemplate(firstLine, OCR_TEMPLATE, MAX_OCR_ERROR_COUNT);
   const ocr = ocrMatch?.distributions.slice(1);
   // With a digit too many, the number may be shifted, which a check digit misses one time in ten.
   const hasSurplusDigit = /^\d/.test(getLineText(firstLine.slice(ocrMatch?.end)));
-  const dates = matchTemplate(secondLine, DATES_TEMPLATE, 2.5);
-  const birthDate = dates?.distributions.slice(0, 7);
-  const expiryDate = dates?.distributions.slice(8, 15);
+  const dates = matchTemplate(secondLine, DATES_TEMPLATE, MAX_DATES_ERROR_COUNT);
+  const birthDate = dates?.distributions.slice(0, SEX_INDEX);
+  const expiryDate = dates?.distributions.slice(SEX_INDEX + 1, -COUNTRY_CODE.length);
   const tail = parseTail(secondLine.slice(dates?.end));
 
-  const compositeParts = [
-    cic,
-    [{ [FILLER]: 1 }, { [FILLER]: 1 }],
-    ocr,
-    birthDate,
-    expiryDate,
-    tail,
-  ];
+  const compositeParts = [cic, [CERTAIN_FILLER, CERTAIN_FILLER], ocr, birthDate, expiryDate, tail];
   const hasValidComposite =
     !hasSurplusDigit &&
     !compositeParts.includes(undefined) &&
@@ -115,7 +124,7 @@ export function parseMrz(lines: readonly (readonly Glyph[])[]): Mrz {
     ocr: ocr && { digits: ocr, isVerified: hasValidComposite },
     birthDate: birthDate && toMrzNumber(birthDate),
     expiryDate: expiryDate && toMrzNumber(expiryDate),
-    sex: dates?.distributions[7],
+    sex: dates?.distributions[SEX_INDEX],
     name: thirdLine.map((glyph) => restrictDistribution(glyph.distribution, LETTERS + FILLER)),
   };
 }

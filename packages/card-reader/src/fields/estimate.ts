@@ -12,12 +12,15 @@ export interface Estimate<Value = string> {
 // The odds that a character is the one that another part of the card says it should be.
 const AGREEMENT_ODDS = 100;
 
-/** Updates `distribution` with an independent reading of the same character, by Bayes' rule. */
-export function corroborate(distribution: Distribution, witness: Distribution = {}): Distribution {
+/** Updates `distribution` by Bayes' rule. `evidence` is another reading of the same character. */
+export function applyEvidence(
+  distribution: Distribution,
+  evidence: Distribution = {},
+): Distribution {
   const unassigned = Math.max(0, 1 - sum(Object.values(distribution)));
   const weighted = Object.entries(distribution).map(
     ([character, probability]) =>
-      [character, probability * (1 + AGREEMENT_ODDS * (witness[character] ?? 0))] as const,
+      [character, probability * (1 + AGREEMENT_ODDS * (evidence[character] ?? 0))] as const,
   );
   const total = unassigned + sum(weighted.map(([, weight]) => weight));
   return Object.fromEntries(weighted.map(([character, weight]) => [character, weight / total]));

@@ -7,7 +7,6 @@ import {
 } from '@voter/rules';
 
 import type { MrzNumber } from '../back/parse-mrz';
-import { POPULATION_CODE_SEX_INDEX, VOTER_KEY_SEX_INDEX } from '../front/parse-fields';
 import { listKeyLetters } from '../name/key-letters';
 import { sortBy } from '../statistics';
 import {
@@ -17,14 +16,17 @@ import {
   getText,
   type Distribution,
 } from '../text/glyph';
-import { corroborate, SURE_CONFIDENCE, type Estimate } from './estimate';
+import {
+  POPULATION_CODE_INDICES,
+  POPULATION_CODE_SEX_INDEX,
+  VOTER_KEY_LETTER_COUNT,
+  VOTER_KEY_SEX_INDEX,
+} from './code-layout';
+import { applyEvidence, SURE_CONFIDENCE, type Estimate } from './estimate';
 
-/** For each of the voter key's first 12 characters, the index at which the CURP repeats it. */
-const POPULATION_CODE_INDICES = [0, 13, 2, 14, 3, 15, 4, 5, 6, 7, 8, 9];
-const KEY_LETTER_COUNT = 6;
 // The codes may keep a former sex, so the stated one is only weak evidence of theirs.
 const SEX_AGREEMENT = 0.2;
-const LOST_TAIL_SHARE = 0.05;
+const Q_READ_AS_O_SHARE = 0.05;
 // Below this confidence a character is a guess, and the field is left out.
 const MIN_CONFIDENCE = 0.15;
 const MIN_VERIFIED_CONFIDENCE = 0.5;
@@ -44,9 +46,9 @@ interface Holder {
 
 /** The characters that `holder` allows at `keyIndex` of the voter key. */
 function predictKeyCharacter(keyIndex: number, { fullName, birthDate }: Holder): Distribution {
-  if (keyIndex >= KEY_LETTER_COUNT) {
+  if (keyIndex >= VOTER_KEY_LETTER_COUNT) {
     return birthDate?.isSure
-      ? { [compactDate(birthDate.value).charAt(keyIndex - KEY_LETTER_COUNT)]: 1 }
+      ? { [compactDate(birthDate.value).charAt(keyIndex - VOTER_KEY_LETTER_COUNT)]: 1 }
       : {};
   }
   const pairs = fullName ? listKeyLetters(fullName.value) : [];
@@ -54,10 +56,10 @@ function predictKeyCharacter(keyIndex: number, { fullName, birthDate }: Holder):
 }
 
 /** The model reads a Q with a small tail as O, and gives Q no probability at all. */
-function allowForLostTail(character: Distribution): Distribution {
+function addQAlternative(character: Distribution): Distribution {
   const { O = 0, Q = 0 } = character;
   return O > 0
-    ? { ...character, O: O * (1 - LOST_TAIL_SHARE), Q: Q + O * LOST_TAIL_SHARE }
+    ? { ...character, O: O * (1 - Q_READ_AS_O_SHARE), Q: Q + O * Q_READ_AS_O_SHARE }
     : character;
 }
 
@@ -69,10 +71,10 @@ function crossCheckCodes(codes: Codes, holder: Holder): Required<Codes> & { doAg
   POPULATION_CODE_INDICES.forEach((codeIndex, keyIndex) => {
     const expected = predictKeyCharacter(keyIndex, holder);
     const [inKey, inCode] = [voterKey[keyIndex], populationCode[codeIndex]].map(
-      (character) => character && corroborate(allowForLostTail(character), expected),
+      (character) => character && applyEvidence(addQAlternative(character), expected),
     );
-    if (inKey) voterKey[keyIndex] = corroborate(inKey, inCode);
-    if (inCode) populationCode[codeIndex] = corroborate(inCode, inKey);
+    if (inKey) voterKey[keyIndex] = applyEvidence(inKey, inCode);
+    if (inCode) populationCode[codeIndex] = applyEvidence(inCode, inKey);
 
     const [keyCharacter = {}, codeCharacter = {}] = [voterKey[keyIndex], populationCode[codeIndex]];
     const areBothLegible =
@@ -83,7 +85,7 @@ function crossCheckCodes(codes: Codes, holder: Holder): Required<Codes> & { doAg
   const statedSex = holder.sex?.isSure ? { [holder.sex.value]: SEX_AGREEMENT } : {};
   const checkSex = (code: Distribution[], sexIndex: number): Distribution[] =>
     code.map((character, index) =>
-      index === sexIndex ? corroborate(character, statedSex) : character,
+      index === sexIndex ? applyEvidence(character, statedSex) : character,
     );
   return {
     voterKey: checkSex(voterKey, VOTER_KEY_SEX_INDEX),

@@ -8,15 +8,21 @@ import {
 } from '@voter/rules';
 
 import type { Mrz, MrzNumber } from '../back/parse-mrz';
-import { POPULATION_CODE_SEX_INDEX, VOTER_KEY_SEX_INDEX } from '../front/parse-fields';
 import type { Front } from '../front/read-front';
 import { maxBy, sum } from '../statistics';
 import { getMinConfidence, getText, type Distribution } from '../text/glyph';
+import {
+  POPULATION_CODE_DATE_RANGE,
+  POPULATION_CODE_SEX_INDEX,
+  VOTER_KEY_DATE_RANGE,
+  VOTER_KEY_SEX_INDEX,
+} from './code-layout';
 import { SURE_CONFIDENCE, type Estimate } from './estimate';
 
 const MIN_WEIGHT = 0.3;
 const HINT_WEIGHT = 0.4;
 const MAX_UNVERIFIED_WEIGHT = 0.6;
+const PRINTED_WEIGHT = 2;
 // A card lasts ten years, and may be issued in the year before its holder turns 18.
 const MIN_AGE_AT_EXPIRY = 27;
 
@@ -33,7 +39,7 @@ function toVote(characters: readonly (Distribution | undefined)[] = []): Vote {
 /** What is plainly printed for people to read outweighs everything else on the card. */
 function toPrintedVote(characters?: readonly Distribution[]): Vote {
   const vote = toVote(characters);
-  return vote.weight >= SURE_CONFIDENCE ? { ...vote, weight: 2 } : vote;
+  return vote.weight >= SURE_CONFIDENCE ? { ...vote, weight: PRINTED_WEIGHT } : vote;
 }
 
 function toMrzVote(number: MrzNumber | undefined, length: number): Vote {
@@ -93,7 +99,10 @@ export function resolveBirthDate(
 ): Estimate | undefined {
   const date = countVotes(
     [toVote(front?.birthDate?.slice(2)), toMrzVote(mrz?.birthDate, 6)],
-    [toVote(front?.voterKey?.slice(6, 12)), toVote(front?.populationCode?.slice(4, 10))],
+    [
+      toVote(front?.voterKey?.slice(...VOTER_KEY_DATE_RANGE)),
+      toVote(front?.populationCode?.slice(...POPULATION_CODE_DATE_RANGE)),
+    ],
     (yymmdd) => isCalendarDate(expandDate('20', yymmdd)),
   );
   if (!date) return undefined;

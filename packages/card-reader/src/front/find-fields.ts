@@ -22,6 +22,10 @@ import {
 } from './parse-fields';
 
 const MAX_VALUE_DISTANCE_IN_CAP_HEIGHTS = 2.6;
+const LINE_EXTENSION_IN_CAP_HEIGHTS = 3;
+// Layouts differ more along a row than between rows.
+const HORIZONTAL_OFFSET_WEIGHT = 0.25;
+const LENGTH_ERROR_WEIGHT = 6;
 
 export type PrintedField = 'voterKey' | 'populationCode' | 'validity' | 'birthDate' | 'sex';
 
@@ -43,8 +47,8 @@ interface FieldSearch {
   parseValue: ParseField;
   /** Recognizes a value that its label has identified. */
   parseLabeledValue?: ParseField;
-  /** Matches a misread value that deserves a closer look. */
-  nearMiss?: RegExp;
+  /** Matches a misread value, whose line is then read again at a higher resolution. */
+  misreadPattern?: RegExp;
   /** In cap heights from the origin. Nearer lines are read first, which only saves time. */
   usualStarts: Point[];
   usualAspectRatios: [min: number, max: number];
@@ -54,14 +58,14 @@ interface FieldSearch {
 const SEARCHES: Record<PrintedField, FieldSearch> = {
   voterKey: {
     parseValue: parseVoterKey,
-    nearMiss: /[A-Z]{2}\d{5,8}[HMX]\d{1,3}$|[A-Z]{6}\d{7}/,
+    misreadPattern: /[A-Z]{2}\d{5,8}[HMX]\d{1,3}$|[A-Z]{6}\d{7}/,
     usualStarts: [{ x: 4, y: 0 }],
     usualAspectRatios: [24, 45],
     maxLineCount: 12,
   },
   populationCode: {
     parseValue: parsePopulationCode,
-    nearMiss: /[A-Z]{3}\d{5,6}[HMX][A-Z]{3}/,
+    misreadPattern: /[A-Z]{3}\d{5,6}[HMX][A-Z]{3}/,
     usualStarts: [{ x: 2, y: 3 }],
     usualAspectRatios: [11, 45],
     maxLineCount: 8,
@@ -75,7 +79,7 @@ const SEARCHES: Record<PrintedField, FieldSearch> = {
   },
   birthDate: {
     parseValue: parsePrintedDate,
-    nearMiss: /^\d+\/\d*(19|20)\d\d$/,
+    misreadPattern: /^\d+\/\d*(19|20)\d\d$/,
     usualStarts: [
       { x: 0, y: 8 },
       { x: 28, y: -12 },
@@ -92,15 +96,17 @@ const SEARCHES: Record<PrintedField, FieldSearch> = {
   },
 };
 
-function rankLine(line: Box, { origin }: Page, search: FieldSearch): number {
+function getLineCost(line: Box, { origin }: Page, search: FieldSearch): number {
   const start = toBoxOffset(origin, getStartPoint(line));
   const distances = search.usualStarts.map(({ x, y }) =>
-    // Layouts differ more along a row than between rows.
-    Math.hypot((start.x / origin.height - x) / 4, start.y / origin.height - y),
+    Math.hypot(
+      HORIZONTAL_OFFSET_WEIGHT * (start.x / origin.height - x),
+      start.y / origin.height - y,
+    ),
   );
   const [min, max] = search.usualAspectRatios;
   const lengthError = Math.max(1, min / getAspectRatio(line), getAspectRatio(line) / max);
-  return Math.min(...distances) + 6 * Math.log(lengthError);
+  return Math.min(...distances) + LENGTH_ERROR_WEIGHT * Math.log(lengthError);
 }
 
 /** The lines just beside `label`, then those just under it. */
@@ -108,15 +114,17 @@ function listValueLines(label: Box, lines: readonly Box[]): Box[] {
   const valueLines = lines.filter((line) => {
     const { x, y } = toBoxOffset(label, line);
     const gap = Math.abs(x) - (label.width + line.width) / 2;
-    const reach = MAX_VALUE_DISTANCE_IN_CAP_HEIGHTS * line.height;
-    return Math.abs(y) < line.height / 2 ? x > 0 && gap < reach : y > 0 && y < reach && gap < 0;
+    const maxDistance = MAX_VALUE_DISTANCE_IN_CAP_HEIGHTS * line.height;
+    return Math.abs(y) < line.height / 2
+      ? x > 0 && gap < maxDistance
+      : y > 0 && y < maxDistance && gap < 0;
   });
   return sortBy(valueLines, (line) => -toBoxOffset(label, line).x);
 }
 
 /** The detector often misses a lone letter or the end of a line. */
 function extendToRight(line: Box): Box {
-  const padding = 1.5 * line.height;
+  const padding = (LINE_EXTENSION_IN_CAP_HEIGHTS / 2) * line.height;
   return { ...padBox(line, padding, 0), ...toPhotoPoint(line, { x: padding, y: 0 }) };
 }
 
@@ -127,12 +135,12 @@ export async function findField(
   maxLineCount = SEARCHES[field].maxLineCount,
 ): Promise<FieldLocation | undefined> {
   const { lines, readLine } = page;
-  const { parseValue, parseLabeledValue = parseValue, nearMiss } = SEARCHES[field];
-  const rankedLines = sortBy(lines, (line) => rankLine(line, page, SEARCHES[field]));
+  const { parseValue, parseLabeledValue = parseValue, misreadPattern } = SEARCHES[field];
+  const rankedLines = sortBy(lines, (line) => getLineCost(line, page, SEARCHES[field]));
 
   for (const line of rankedLines.slice(0, maxLineCount)) {
     const glyphs = await readLine(line);
-    if (parseValue(glyphs) ?? nearMiss?.test(getLineText(glyphs)))
+    if (parseValue(glyphs) ?? misreadPattern?.test(getLineText(glyphs)))
       return { line, parse: parseValue };
     if (!findLabel(glyphs, field)) continue;
 

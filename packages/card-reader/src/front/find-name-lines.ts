@@ -9,6 +9,9 @@ import { startsWithLabel, type Label } from './labels';
 const MAX_LABEL_ASPECT_RATIO = 14;
 const MAX_NAME_LINE_COUNT = 3;
 const MAX_CANDIDATE_COUNT = 5;
+// The rest of a line may be another field in the same row.
+const CHECKED_PREFIX_LENGTH = 10;
+const MAX_INDENT_IN_CAP_HEIGHTS = 2;
 // Leaves room for the empty line of a person who has one surname.
 const MAX_PITCH_IN_CAP_HEIGHTS = 4.6;
 const LABELS_AFTER_NAME: Label[] = ['address', 'voterKey', 'populationCode', 'birthDate'];
@@ -30,10 +33,9 @@ export async function findNameLabel(page: Page, maxLineCount: number): Promise<B
 }
 
 function isNameText(glyphs: readonly Glyph[]): boolean {
-  // The rest of the line may be another field in the same row.
-  const start = glyphs.slice(0, 10);
-  const text = getLineText(start);
-  const isLabel = LABELS_AFTER_NAME.some((label) => startsWithLabel(start, label));
+  const prefix = glyphs.slice(0, CHECKED_PREFIX_LENGTH);
+  const text = getLineText(prefix);
+  const isLabel = LABELS_AFTER_NAME.some((label) => startsWithLabel(prefix, label));
   return /[A-Z]/.test(text) && !/\d{3}/.test(text) && !isLabel;
 }
 
@@ -42,7 +44,11 @@ function listLinesUnder(top: Box, { lines }: Page): Box[] {
   const linesUnder = lines.filter((line) => {
     const { x, y } = toBoxOffset(top, getStartPoint(line));
     const indent = x + top.width / 2;
-    return y > line.height / 2 && indent < 2 * line.height && indent + line.width > line.height;
+    return (
+      y > line.height / 2 &&
+      indent < MAX_INDENT_IN_CAP_HEIGHTS * line.height &&
+      indent + line.width > line.height
+    );
   });
   return sortBy(linesUnder, (line) => getRowPitch(top, line));
 }

@@ -3,7 +3,13 @@ import { hasValidCheckDigit } from '@voter/rules';
 import { resolveVoterKey } from '../fields/resolve-codes';
 import { getStartPoint, orientBox, toBoxOffset, toPhotoPoint, type Box } from '../image/box';
 import { reachesEdge, type Photo } from '../image/photo';
-import { findMainColumn, getCapHeight, listColumns, type Column } from '../locate/columns';
+import {
+  findMainColumn,
+  getCapHeight,
+  getColumnAngle,
+  listColumns,
+  type Column,
+} from '../locate/columns';
 import { readNameLine, type NameLetter } from '../name/read-name-line';
 import { maxBy, sum } from '../statistics';
 import {
@@ -49,6 +55,7 @@ function scoreField(field: PrintedField, front: Front): number {
   return (confidence + Number(hasValidCheckDigit(getText(front[field] ?? [])))) / 2;
 }
 
+/** A letter raises the score if it is more likely right than wrong, and otherwise lowers it. */
 function scoreName(nameLines: readonly NameLetter[][]): number {
   return sum(nameLines.flat().map(({ distribution }) => getConfidence(distribution) - 0.5));
 }
@@ -64,7 +71,7 @@ function discountCutLines(readLine: ReadLine, photo: Photo): ReadLine {
 
 function createPage(lines: readonly Box[], column: Column, readLine: ReadLine): Page {
   const lastLine = column.at(-1) ?? column[0];
-  const { angle } = maxBy(column, ({ width }) => width) ?? lastLine;
+  const angle = getColumnAngle(column);
   const lastRow = { ...getStartPoint(lastLine), width: 0, height: getCapHeight(column), angle };
   const keyRowStart = toPhotoPoint(lastRow, { x: 0, y: -USUAL_LAST_ROW_OFFSET * lastRow.height });
   return {
@@ -82,6 +89,7 @@ async function findPage(lines: readonly Box[], readLine: ReadLine): Promise<Page
   const turnedColumn = maxBy(listColumns(turnedLines), ({ length }) => length) ?? mainColumn;
   const pages = [mainColumn, turnedColumn].map((column) => createPage(lines, column, readLine));
 
+  // Both orientations are tried on their likeliest lines before either is tried on more.
   for (const maxLineCount of [1, 3]) {
     for (const page of pages) {
       if (await findNameLabel(page, maxLineCount + 1)) return page;

@@ -39,7 +39,12 @@ export function findComponents(mask: GrayImage): Component[] {
 
   function findRoot(index: number): number {
     let root = index;
-    while (parents[root] !== root) root = parents[root] = parents[parents[root] ?? 0] ?? 0;
+    while (parents[root] !== root) {
+      // Path halving.
+      const grandparent = parents[parents[root] ?? 0] ?? 0;
+      parents[root] = grandparent;
+      root = grandparent;
+    }
     return root;
   }
 
@@ -73,6 +78,7 @@ export function measureMoments(component: Component): Moments {
     sums.area += length;
     sums.x += length * x;
     sums.y += length * y;
+    // A uniform segment has a variance of its squared length over 12.
     sums.xx += length * (x * x + (length * length) / 12);
     sums.yy += length * (y * y + 1 / 12);
     sums.xy += length * x * y;

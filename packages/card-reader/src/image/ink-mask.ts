@@ -8,12 +8,17 @@ const MIN_CONTRAST_TO_PAPER = 0.25;
 // Print is among the strongest contrasts in a photo; sensor noise and wood grain are not.
 const MIN_CONTRAST_TO_STRONGEST = 0.35;
 
+/** The index in the image of a tile's top left pixel. */
+function getTileOrigin(tile: number, tilesPerRow: number, imageWidth: number): number {
+  return TILE_SIZE * (Math.floor(tile / tilesPerRow) * imageWidth + (tile % tilesPerRow));
+}
+
 /** For each tile, the highest luminance and the highest darkness (255 - luminance) around it. */
 function measureTiles({ pixels, width, height }: GrayImage): Record<'paper' | 'ink', GrayImage> {
   const paper = createImage(Math.floor(width / TILE_SIZE), Math.floor(height / TILE_SIZE));
   const ink = createImage(paper.width, paper.height);
   for (let tile = 0; tile < paper.pixels.length; tile++) {
-    const origin = TILE_SIZE * (Math.floor(tile / paper.width) * width + (tile % paper.width));
+    const origin = getTileOrigin(tile, paper.width, width);
     let min = 255;
     let max = 0;
     for (let y = 0; y < TILE_SIZE; y += SAMPLE_STEP) {
@@ -43,7 +48,7 @@ export function createInkMask(image: GrayImage): GrayImage {
     const contrast = contrasts[tile] ?? 0;
     if (contrast < Math.max(minContrast, MIN_CONTRAST_TO_PAPER * max)) continue;
     const threshold = max - (contrast >> 1);
-    const origin = TILE_SIZE * (Math.floor(tile / paper.width) * width + (tile % paper.width));
+    const origin = getTileOrigin(tile, paper.width, width);
     for (let y = 0; y < TILE_SIZE; y++) {
       for (let index = origin + y * width, end = index + TILE_SIZE; index < end; index++) {
         mask.pixels[index] = Number((pixels[index] ?? 0) < threshold);

@@ -3,6 +3,7 @@ import { closeImage, poolMaximum } from './morphology';
 
 // Below this difference between ink and paper, stretching would only amplify noise.
 const MIN_CONTRAST = 48;
+const INK_QUANTILE = 0.005;
 
 /** Makes paper white and ink black under any light. `radius` must exceed half a stroke's width. */
 export function flattenLighting(image: GrayImage, radius: number): GrayImage {
@@ -18,7 +19,7 @@ export function flattenLighting(image: GrayImage, radius: number): GrayImage {
     }
   }
 
-  const gain = 255 / Math.max(255 - getLuminanceQuantile(flattened, 0.005), MIN_CONTRAST);
+  const gain = 255 / Math.max(255 - getLuminanceQuantile(flattened, INK_QUANTILE), MIN_CONTRAST);
   for (let index = 0; index < pixels.length; index++) {
     pixels[index] = Math.max(0, 255 - gain * (255 - (pixels[index] ?? 0)));
   }

@@ -2,6 +2,10 @@ import { clamp } from '../statistics';
 import { getCorners, padBox, rotatePoint, toPhotoPoint, type Box } from './box';
 import { createImage, type GrayImage } from './gray-image';
 
+const EDGE_MARGIN_IN_CAP_HEIGHTS = 0.6;
+// In octaves: how much coarser than the crop a level of the pyramid may be.
+const LEVEL_BIAS = 0.25;
+
 /** A photo from which any box can be cropped at any scale without aliasing. */
 export interface Photo {
   /** The box that covers the whole photo. */
@@ -12,7 +16,7 @@ export interface Photo {
 
 /** Whether `line` ends so near the photo's edge that it may go on beyond it. */
 export function reachesEdge(line: Box, { frame }: Photo): boolean {
-  return getCorners(padBox(line, 0.6 * line.height, 0)).some(
+  return getCorners(padBox(line, EDGE_MARGIN_IN_CAP_HEIGHTS * line.height, 0)).some(
     ({ x, y }) => x < 0 || y < 0 || x > frame.width || y > frame.height,
   );
 }
@@ -30,6 +34,7 @@ function halveImage({ pixels, width, height }: GrayImage): GrayImage {
 }
 
 function interpolatePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
+  // Clamped to just before the last column and row, so that the next column and row exist.
   const clampedX = clamp(x - 0.5, 0, width - 1.001);
   const clampedY = clamp(y - 0.5, 0, height - 1.001);
   const column = clampedX | 0;
@@ -51,7 +56,7 @@ export function createPhoto(image: GrayImage): Photo {
   function cropBox(box: Box, width: number, height: number): GrayImage {
     const stepX = box.width / width;
     const stepY = box.height / height;
-    const level = clamp(Math.floor(Math.log2(Math.min(stepX, stepY)) + 0.25), 0, maxLevel);
+    const level = clamp(Math.floor(Math.log2(Math.min(stepX, stepY)) + LEVEL_BIAS), 0, maxLevel);
     const source = getLevel(level);
     const scale = 2 ** -level;
     const step = rotatePoint({ x: stepX * scale, y: 0 }, box.angle);

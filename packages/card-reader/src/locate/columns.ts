@@ -3,6 +3,9 @@ import { getQuantile, maxBy } from '../statistics';
 
 const MAX_ANGLE_DIFFERENCE = 0.12;
 const MAX_COLUMN_LENGTH = 16;
+// Perspective slants a column. This is its vertical distance for each pixel of horizontal offset.
+const MIN_COLUMN_SLOPE = 5;
+const MIN_RAGGED_WIDTH_SHARE = 0.125;
 // In cap heights.
 const MAX_LINE_LENGTH = 55;
 const MAX_INDENT = 1.2;
@@ -28,12 +31,16 @@ export function getCapHeight(column: Column): number {
   return getQuantile(heights, 0.6);
 }
 
+/** The angle of a column's longest line, which has the smallest error. */
+export function getColumnAngle(column: Column): number {
+  return (maxBy(column, ({ width }) => width) ?? column[0]).angle;
+}
+
 function isAlignedBelow(line: Box, other: Box): boolean {
   if (Math.cos(other.angle - line.angle) < Math.cos(MAX_ANGLE_DIFFERENCE)) return false;
   const height = Math.max(line.height, other.height);
   const { x, y } = toBoxOffset(line, getStartPoint(other));
-  // Perspective slants the column, so the tolerance grows with the distance.
-  const isAligned = Math.abs(x + line.width / 2) < MAX_INDENT * height + y / 5;
+  const isAligned = Math.abs(x + line.width / 2) < MAX_INDENT * height + y / MIN_COLUMN_SLOPE;
   return isAligned && y > height / 2 && y < MAX_ROW_PITCH * height;
 }
 
@@ -65,7 +72,7 @@ export function countRaggedLines(column: Column): number {
     return (
       getRowPitch(above, line) < MAX_CLOSE_ROW_PITCH * Math.max(line.height, above.height) &&
       Math.abs(line.width - above.width) >
-        Math.max(MIN_RAGGED_DIFFERENCE * line.height, line.width / 8)
+        Math.max(MIN_RAGGED_DIFFERENCE * line.height, MIN_RAGGED_WIDTH_SHARE * line.width)
     );
   }).length;
 }
@@ -80,6 +87,7 @@ export function findMainColumn(lines: readonly Box[]): Column | undefined {
     .flatMap((line) => [line, orientBox(line, line.angle + Math.PI)]);
   return maxBy(listColumns(bothWays), (column) => {
     const surplusCount = Math.max(0, column.length - MAX_COLUMN_LENGTH);
-    return countRaggedLines(column) - surplusCount + column.length / 100;
+    const tieBreaker = column.length / 100;
+    return countRaggedLines(column) - surplusCount + tieBreaker;
   });
 }

@@ -27,9 +27,8 @@ const MAX_JOINED_LENGTH = 40;
 /** The detector marks only the core of a line; this gives the box of its capitals. */
 function expandCore(core: Component): Box {
   const moments = measureMoments(core);
-  const isOriented =
-    getExtent(moments, 1, 0) >
-    MIN_ORIENTED_ASPECT_RATIO * (moments.area / getExtent(moments, 1, 0));
+  const coreWidth = getExtent(moments, 1, 0);
+  const isOriented = coreWidth > MIN_ORIENTED_ASPECT_RATIO * (moments.area / coreWidth);
   const angle = isOriented ? getPrincipalAngle(moments) : 0;
   const outline = core.flatMap(({ y, start, end }) => [start, end].map((x) => ({ x, y: y + 0.5 })));
   const box = enclosePoints(outline, angle);

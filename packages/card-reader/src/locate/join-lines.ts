@@ -9,6 +9,7 @@ import {
 import { sortBy } from '../statistics';
 
 const MAX_ANGLE_DIFFERENCE = 0.15;
+const MAX_HEIGHT_RATIO = 1.5;
 
 /** Lengthens `line` along its own axis until it spans `other` too. */
 export function extendLine(line: Box, other: Box): Box {
@@ -29,7 +30,7 @@ export function joinLines(fragments: readonly Box[], maxGap: number, maxLength: 
     const height = Math.min(line.height, fragment.height);
     return (
       Math.abs(getAxisDifference(line.angle, fragment.angle)) < MAX_ANGLE_DIFFERENCE &&
-      Math.max(line.height, fragment.height) < 1.5 * height &&
+      Math.max(line.height, fragment.height) < MAX_HEIGHT_RATIO * height &&
       Math.abs(offset.y) < height / 2 &&
       Math.abs(offset.x) - halfWidths < maxGap * height &&
       Math.abs(offset.x) + halfWidths < maxLength * height

@@ -4,12 +4,14 @@ import type { GrayImage } from '../image/gray-image';
 import { createInkMask } from '../image/ink-mask';
 import { getQuantile, sortBy, sum } from '../statistics';
 
+const MIN_LETTER_RUN_COUNT = 4;
 const MIN_LETTER_AREA = 10;
 const MAX_LETTER_SIZE = 200;
 const MAX_BLOB_COUNT = 6000;
 const MIN_CHAIN_LENGTH = 5;
 const MAX_HEIGHT_RATIO = 1.8;
 // In letter heights.
+const NEIGHBOR_SEARCH_RADIUS = 2.5;
 const MAX_LETTER_GAP = 0.9;
 const MAX_BASELINE_OFFSET = 0.35;
 // Dots, bars and pebbles fill their outline; letters are made of strokes and do not.
@@ -39,7 +41,7 @@ function getSolidity({ area, varianceX, varianceY, covariance }: Moments): numbe
 
 function findBlobs(image: GrayImage): Blob[] {
   const blobs = findComponents(createInkMask(image))
-    .filter((component) => component.length > 3)
+    .filter((component) => component.length >= MIN_LETTER_RUN_COUNT)
     .map((component): Blob => {
       const moments = measureMoments(component);
       const size = Math.max(getExtent(moments, 1, 0), getExtent(moments, 0, 1));
@@ -66,11 +68,11 @@ function areAdjacentLetters(first: Moments, second: Moments): boolean {
 function linkNeighbors(blobs: readonly Blob[]): void {
   const sorted = sortBy(blobs, ({ moments }) => moments.x);
   sorted.forEach((blob, index) => {
-    const reach = 2.5 * blob.size;
+    const radius = NEIGHBOR_SEARCH_RADIUS * blob.size;
     for (let otherIndex = index + 1; otherIndex < sorted.length; otherIndex++) {
       const other = sorted[otherIndex];
-      if (!other || other.moments.x - blob.moments.x > reach) break;
-      if (Math.abs(other.moments.y - blob.moments.y) > reach) continue;
+      if (!other || other.moments.x - blob.moments.x > radius) break;
+      if (Math.abs(other.moments.y - blob.moments.y) > radius) continue;
       if (!areAdjacentLetters(blob.moments, other.moments)) continue;
       blob.neighbors.push(other);
       other.neighbors.push(blob);

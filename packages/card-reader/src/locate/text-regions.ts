@@ -8,7 +8,13 @@ import {
   type Box,
 } from '../image/box';
 import { getQuantile, maxBy, sortBy, sum } from '../statistics';
-import { countRaggedLines, findMainColumn, fitsOnCard, getCapHeight } from './columns';
+import {
+  countRaggedLines,
+  findMainColumn,
+  fitsOnCard,
+  getCapHeight,
+  getColumnAngle,
+} from './columns';
 import type { LetterChain } from './letter-chains';
 
 const MAX_ANGLE_DIFFERENCE = 0.1;
@@ -19,6 +25,8 @@ const MIN_RAGGED_LINE_COUNT = 4;
 export const FRONT_TEXT_WIDTH_IN_CAP_HEIGHTS = 41;
 // Beyond this many letters a block is no likelier to be the card than the newspaper under it.
 const TYPICAL_LETTER_COUNT = 90;
+// Any texture has chains of this length by chance, so only the letters beyond it count.
+const NOISE_CHAIN_LENGTH = 4;
 
 /** A block of parallel text lines. Its angle leaves open whether the text is upside down. */
 export interface TextRegion extends Box {
@@ -45,7 +53,9 @@ function groupChains(chains: readonly LetterChain[]): LetterChain[][] {
     // A breadth-first search: iteration reaches the members that it appends.
     for (const member of block) {
       for (const chain of ungrouped) {
-        if (areInSameBlock(member, chain) && ungrouped.delete(chain)) block.push(chain);
+        if (!areInSameBlock(member, chain)) continue;
+        ungrouped.delete(chain);
+        block.push(chain);
       }
     }
     blocks.push(block);
@@ -59,8 +69,7 @@ function repeatByLetter(block: readonly LetterChain[]): LetterChain[] {
 }
 
 function scoreBlock(block: readonly LetterChain[], frame: Box): number {
-  // Short chains arise by chance in any texture, so only the letters beyond the fourth count.
-  const letterCount = sum(block.map((chain) => chain.letterCount - 4));
+  const letterCount = sum(block.map((chain) => chain.letterCount - NOISE_CHAIN_LENGTH));
   const distances = repeatByLetter(block).map(({ x, y }) => Math.hypot(x - frame.x, y - frame.y));
   const centrality = 1 - getQuantile(distances, 0.5) / Math.hypot(frame.width, frame.height);
   return Math.min(letterCount, TYPICAL_LETTER_COUNT) * centrality;
@@ -81,14 +90,13 @@ function encloseBlock(block: readonly LetterChain[]): TextRegion {
 export function findColumnRegion(lines: readonly Box[]): TextRegion | undefined {
   const column = findMainColumn(lines);
   if (!column || countRaggedLines(column) < MIN_RAGGED_LINE_COUNT) return undefined;
-  const { angle } = maxBy(column, ({ width }) => width) ?? column[0];
-  const box = enclosePoints(column.flatMap(getCorners), angle);
+  const box = enclosePoints(column.flatMap(getCorners), getColumnAngle(column));
   const capHeight = getCapHeight(column);
   const width = Math.max(box.width, FRONT_TEXT_WIDTH_IN_CAP_HEIGHTS * capHeight);
   return { ...box, ...toPhotoPoint(box, { x: (width - box.width) / 2, y: 0 }), width, capHeight };
 }
 
-/** Lists the places where a card's text may be, the likeliest first. */
+/** Lists the regions that may hold a card's text, the likeliest first. */
 export function findTextRegions(chains: readonly LetterChain[], frame: Box): TextRegion[] {
   const blocks = groupChains(chains.filter(fitsOnCard)).filter(
     (block) => repeatByLetter(block).length >= MIN_LETTER_COUNT,

@@ -30,16 +30,16 @@ const WIDE_FRAMING: Framing = { margin: 6, textWidth: 46, textHeight: 34, inputC
 
 function frameRegion(region: TextRegion, frame: Box, framing: Framing): View {
   const { capHeight } = region;
-  const getReach = (regionLength: number, textLength: number): number =>
+  const getHalfLength = (regionLength: number, textLength: number): number =>
     regionLength / 2 + Math.max(framing.margin * capHeight, textLength * capHeight - regionLength);
-  const reachX = getReach(region.width, framing.textWidth);
-  const reachY = getReach(region.height, framing.textHeight);
+  const halfWidth = getHalfLength(region.width, framing.textWidth);
+  const halfHeight = getHalfLength(region.height, framing.textHeight);
 
   const limits = getBounds(getCorners(frame).map((corner) => toBoxOffset(region, corner)));
-  const left = Math.max(-reachX, limits.left - capHeight);
-  const right = Math.min(reachX, limits.right + capHeight);
-  const top = Math.max(-reachY, limits.top - capHeight);
-  const bottom = Math.min(reachY, limits.bottom + capHeight);
+  const left = Math.max(-halfWidth, limits.left - capHeight);
+  const right = Math.min(halfWidth, limits.right + capHeight);
+  const top = Math.max(-halfHeight, limits.top - capHeight);
+  const bottom = Math.min(halfHeight, limits.bottom + capHeight);
   const center = toPhotoPoint(region, { x: (left + right) / 2, y: (top + bottom) / 2 });
   return {
     box: { ...center, width: right - left, height: bottom - top, angle: region.angle },
@@ -49,7 +49,7 @@ function frameRegion(region: TextRegion, frame: Box, framing: Framing): View {
 }
 
 /** A wider and finer view, for a second attempt. */
-export function widenView(region: TextRegion, frame: Box): View {
+export function createWideView(region: TextRegion, frame: Box): View {
   return frameRegion(region, frame, WIDE_FRAMING);
 }
 
@@ -59,7 +59,7 @@ export function listViews(regions: readonly TextRegion[], frame: Box): View[] {
     ...regions
       .slice(0, MAX_REGION_COUNT)
       .map((region) => frameRegion(region, frame, TIGHT_FRAMING)),
-    ...regions.slice(0, 1).map((region) => widenView(region, frame)),
+    ...regions.slice(0, 1).map((region) => createWideView(region, frame)),
   ];
   const scale = Math.max(frame.width, frame.height) / FRAME_INPUT_LONG_SIDE;
   const turnedFrame = { ...frame, width: frame.height, height: frame.width, angle: Math.PI / 2 };

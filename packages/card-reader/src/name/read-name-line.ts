@@ -25,6 +25,8 @@ const MAX_ADVANCE_IN_CAP_HEIGHTS = 3;
 const MIN_WORD_GAP = 0.2;
 // The model drops most spaces, but gives them a probability that it gives to no other gap.
 const MIN_SPACE_PROBABILITY = 0.03;
+// Where the gap and the model disagree, the sum of the gap and the probability must exceed this.
+const MIN_SPACE_SCORE = 1.4 * MIN_WORD_GAP;
 // More ink than this just after the last letter is a letter that was not read.
 const MAX_TRAILING_INK = 0.28;
 
@@ -47,9 +49,9 @@ function parseName(glyphs: readonly Glyph[], capHeight: number): Glyph[] {
 
 function detectSpace(extraGap: number, spaceProbability: number): Estimate<boolean> {
   const isGapWide = extraGap > MIN_WORD_GAP;
-  if (isGapWide === spaceProbability > MIN_SPACE_PROBABILITY)
-    return { value: isGapWide, isSure: true };
-  return { value: extraGap + spaceProbability > 1.4 * MIN_WORD_GAP, isSure: false };
+  const isSpacePredicted = spaceProbability > MIN_SPACE_PROBABILITY;
+  if (isGapWide === isSpacePredicted) return { value: isGapWide, isSure: true };
+  return { value: extraGap + spaceProbability > MIN_SPACE_SCORE, isSure: false };
 }
 
 /** A period ends an abbreviation (MA.) and other signs join letters. The rest are specks. */

@@ -1,4 +1,4 @@
-import { corroborate, SURE_CONFIDENCE, type Estimate } from '../fields/estimate';
+import { applyEvidence, SURE_CONFIDENCE, type Estimate } from '../fields/estimate';
 import { getCharacter, getConfidence, getText, type Distribution } from '../text/glyph';
 import { alignName, getFillerProbability } from './align-name';
 import { applyMarks, type WordLetter } from './apply-marks';
@@ -41,7 +41,7 @@ function removePadding(line: readonly Distribution[]): MrzName {
 function mergeCharacter(printed: Distribution, mrz: Distribution): Distribution {
   const [stronger, weaker] =
     getConfidence(printed) > getConfidence(mrz) ? [printed, mrz] : [mrz, printed];
-  return corroborate(stronger, weaker);
+  return applyEvidence(stronger, weaker);
 }
 
 function mergeLetters(printed: readonly NameLetter[], mrz: MrzName): MergedLetter[] {
@@ -52,15 +52,15 @@ function mergeLetters(printed: readonly NameLetter[], mrz: MrzName): MergedLette
 
   for (const { printedIndex = -1, mrzIndex = -1 } of alignName(printed, mrz.characters)) {
     const letter = printed[printedIndex];
-    const witness = mrz.characters[mrzIndex];
+    const mrzCharacter = mrz.characters[mrzIndex];
     const isCovered = remainingMrzCount > 0 || mrz.isWhole;
-    if (witness) remainingMrzCount--;
-    if (!letter && getFillerProbability(witness ?? {}) > MIN_FILLER_PROBABILITY) {
+    if (mrzCharacter) remainingMrzCount--;
+    if (!letter && getFillerProbability(mrzCharacter ?? {}) > MIN_FILLER_PROBABILITY) {
       followsFiller = true;
       continue;
     }
 
-    const sources = [letter?.distribution ?? {}, witness ?? {}] as const;
+    const sources = [letter?.distribution ?? {}, mrzCharacter ?? {}] as const;
     const merged = mergeCharacter(...sources);
     const character = getCharacter(merged);
     const isNearPunctuation = PUNCTUATION.test(`${letters.at(-1)?.character ?? ''}${character}`);

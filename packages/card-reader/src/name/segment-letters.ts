@@ -8,7 +8,13 @@ const RELATIVE_WIDTHS: Readonly<Record<string, number>> = {
   ...{ A: 1.12, O: 1.12, Q: 1.12, M: 1.22, W: 1.55 },
 };
 const CUT_WEIGHT = 3;
+// Relative to a typical stroke.
+const MIN_COLUMN_INK = 0.6;
+// Bounds on the width of an average letter, in strip pixels.
+const MIN_AVERAGE_WIDTH = CAP_HEIGHT / 3;
+const MAX_AVERAGE_WIDTH = CAP_HEIGHT * 1.2;
 // In average letter widths.
+const CUT_SEARCH_WIDTH = 1.6;
 const MAX_WIDTH_ERROR = 0.42;
 const WIDTH_TOLERANCE = 0.2;
 const POSITION_TOLERANCE = 0.5;
@@ -47,13 +53,14 @@ function flagWideSpans(
   spans: readonly LetterSpan[],
   relativeWidths: readonly number[],
 ): LetterSegment[] {
-  const units = spans.map(
+  const normalizedWidths = spans.map(
     ({ left, right }, index) => (right - left) / (relativeWidths[index] ?? 1),
   );
-  const unit = getQuantile(units, 0.5);
+  const averageWidth = getQuantile(normalizedWidths, 0.5);
   return spans.map((span, index) => ({
     ...span,
-    isTooWide: (span.right - span.left) / unit > (relativeWidths[index] ?? 1) + MAX_WIDTH_ERROR,
+    isTooWide:
+      (span.right - span.left) / averageWidth > (relativeWidths[index] ?? 1) + MAX_WIDTH_ERROR,
   }));
 }
 
@@ -64,16 +71,16 @@ function flagWideSpans(
  */
 export function segmentLetters(strip: InkStrip, glyphs: readonly Glyph[]): LetterSegment[] {
   const columns = measureColumns(strip);
-  const hasInk = (x: number): boolean => (columns[x] ?? 0) > 0.6;
+  const hasInk = (x: number): boolean => (columns[x] ?? 0) > MIN_COLUMN_INK;
   const centers = glyphs.map(({ x }) => x / strip.scale + strip.width / 2);
   const widths = glyphs.map((glyph) => RELATIVE_WIDTHS[getCharacter(glyph.distribution)] ?? 1);
   const start = (centers[0] ?? 0) - CAP_HEIGHT / 2;
   const end = (centers.at(-1) ?? 0) + CAP_HEIGHT / 2;
   const inkedCount = columns.filter((_, x) => x >= start && x <= end && hasInk(x)).length;
-  const unit = clamp(inkedCount / sum(widths), CAP_HEIGHT / 3, CAP_HEIGHT * 1.2);
+  const averageWidth = clamp(inkedCount / sum(widths), MIN_AVERAGE_WIDTH, MAX_AVERAGE_WIDTH);
 
   function listCuts(center: number): number[] {
-    const length = Math.round(1.6 * unit);
+    const length = Math.round(CUT_SEARCH_WIDTH * averageWidth);
     return Array.from({ length }, (_, offset) => Math.round(center - length / 2) + offset);
   }
 
@@ -94,8 +101,8 @@ export function segmentLetters(strip: InkStrip, glyphs: readonly Glyph[]): Lette
       for (const previous of previousPaths) {
         if (previous.cut > cut || previous.cost > best.cost) continue;
         const span = trimSpan(previous.cut, cut);
-        const widthError = (span.right - span.left) / unit - (widths[index] ?? 1);
-        const positionError = ((span.left + span.right) / 2 - center) / unit;
+        const widthError = (span.right - span.left) / averageWidth - (widths[index] ?? 1);
+        const positionError = ((span.left + span.right) / 2 - center) / averageWidth;
         const cost =
           previous.cost +
           (widthError / WIDTH_TOLERANCE) ** 2 +

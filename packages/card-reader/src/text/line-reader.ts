@@ -25,8 +25,7 @@ export interface CropStyle {
 }
 
 const QUICK_CROP: CropStyle = { resolution: 17, margin: 0.35 };
-const CROP_STYLES = [
-  QUICK_CROP,
+const RETRY_CROPS: CropStyle[] = [
   { resolution: 28, margin: 0.25 },
   { resolution: 23, margin: 0.45 },
 ];
@@ -81,7 +80,7 @@ export async function readWithRetries<Result>(
   goalScore: number,
 ): Promise<Result> {
   let best = await read(QUICK_CROP);
-  for (const style of CROP_STYLES.slice(1)) {
+  for (const style of RETRY_CROPS) {
     if (getScore(best) >= goalScore) break;
     const result = await read(style);
     if (getScore(result) > getScore(best)) best = result;

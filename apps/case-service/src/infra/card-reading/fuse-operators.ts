@@ -13,8 +13,8 @@ function createAttribute(name: string, value: number): onnx.IAttributeProto {
 
 function createConstant(name: string, length: number, value: number): Node {
   const floatData = new Array<number>(length).fill(value);
-  const t = { dims: [length], dataType: TensorProto.DataType.FLOAT, floatData };
-  const attribute = [{ name: 'value', type: AttributeProto.AttributeType.TENSOR, t }];
+  const tensor = { dims: [length], dataType: TensorProto.DataType.FLOAT, floatData };
+  const attribute = [{ name: 'value', type: AttributeProto.AttributeType.TENSOR, t: tensor }];
   return { opType: 'Constant', output: [name], attribute };
 }
 
@@ -52,7 +52,8 @@ function getOutput(node?: Node): string {
 }
 
 function getScalar(tensor?: onnx.ITensorProto | null): number | undefined {
-  return tensor?.rawData?.length === 4 ? Buffer.from(tensor.rawData).readFloatLE() : undefined;
+  if (tensor?.rawData?.length !== Float32Array.BYTES_PER_ELEMENT) return undefined;
+  return Buffer.from(tensor.rawData).readFloatLE();
 }
 
 /**

@@ -3,6 +3,8 @@ import { connect, createServer, type AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 import { SetupError } from './setup-error';
 
+const POLL_INTERVAL_MS = 200;
+
 export type Ports = Record<'service' | 'console' | 'app' | 'backOffice', number>;
 
 export function getPorts(offset: number): Ports {
@@ -37,7 +39,7 @@ export async function reservePort(
 }
 
 export async function waitUntilListening(port: number): Promise<void> {
-  while (!(await isListening(port))) await delay(200);
+  while (!(await isListening(port))) await delay(POLL_INTERVAL_MS);
 }
 
 // Connects instead of binding: macOS lets a loopback listener share its port with a wildcard one.

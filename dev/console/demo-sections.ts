@@ -2,6 +2,7 @@ import { staffRoles, type StaffRole } from '@voter/rules';
 import { html, type Html } from '../../apps/case-service/src/infra/html/html';
 import { planDemoCases, type DemoAction } from '../demo/cases';
 import { DEMO_STAFF, generateAuthenticatorCode } from '../demo/staff';
+import { formatAddressLines } from '../samples/residences';
 import { SAMPLE_SETS, type SampleFile, type SampleSet } from './sample-sets';
 
 const APPLICANT_LABELS: [lastAction: DemoAction, label: string][] = [
@@ -65,16 +66,6 @@ function renderStaffMember(role: StaffRole): Html {
 }
 
 function renderSampleSet({ title, person, cardPhotos, documents }: SampleSet): Html {
-  const { street, number, unit, neighborhood, city, region, postalCode, country } = person.address;
-  const addressParts = [
-    `${street} ${number}`,
-    unit && `#${unit}`,
-    neighborhood,
-    city,
-    region,
-    postalCode,
-    country,
-  ];
   const renderPhoto = ({ name, label }: SampleFile): Html =>
     html`<a href="/samples/${name}" download><img src="/samples/${name}" alt="" />${label}</a>`;
   const renderDocument = ({ name, label }: SampleFile): Html =>
@@ -87,7 +78,7 @@ function renderSampleSet({ title, person, cardPhotos, documents }: SampleSet): H
       <dt>Phone</dt>
       <dd><code>${person.phone}</code></dd>
       <dt>Address</dt>
-      <dd>${addressParts.filter(Boolean).join(', ')}</dd>
+      <dd>${formatAddressLines(person.address).join(', ')}</dd>
     </dl>
   </div>`;
 }

@@ -11,6 +11,9 @@ import {
 import { renderCardPhoto, renderPlainCard } from '../samples/card-photos';
 import type { DemoCase, DemoDefect } from './cases';
 
+const DOCUMENT_AGE_MS = 40 * DAY_MS;
+const OLD_PROOF_AGE_MS = 240 * DAY_MS;
+
 interface DemoObservation {
   target: Target;
   reasonCode: ObservationReason;
@@ -78,7 +81,10 @@ export function renderDemoDocument(
   kind: DocumentKind,
   now: Date,
 ): Promise<Buffer> {
-  const issuedAt = addMilliseconds(now, (defect === 'old_proof' ? -240 : -40) * DAY_MS);
+  const issuedAt = addMilliseconds(
+    now,
+    defect === 'old_proof' ? -OLD_PROOF_AGE_MS : -DOCUMENT_AGE_MS,
+  );
   switch (kind) {
     case 'card_front':
       return defect === 'blurred_card'

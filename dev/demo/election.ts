@@ -1,6 +1,8 @@
 import type { ElectionDefinition } from '@voter/contract';
 import { addMilliseconds, DAY_MS, modalities } from '@voter/rules';
 
+const WEEKS_UNTIL_ELECTION = 22;
+
 /** Builds an election whose windows opened weeks before `now` and close weeks after it. */
 export function buildDemoElection(now: Date): ElectionDefinition {
   const getDate = (dayOffset: number): string =>
@@ -11,7 +13,7 @@ export function buildDemoElection(now: Date): ElectionDefinition {
     new Date(`${getDate(dayOffset)}T${mexicoCityTime}-06:00`).toISOString();
 
   const window = { opensAt: getInstant(-45, '00:00'), closesAt: getInstant(60, '23:59') };
-  const sundayOffset = 22 * 7 - now.getUTCDay();
+  const sundayOffset = WEEKS_UNTIL_ELECTION * 7 - now.getUTCDay();
   const electionDate = getDate(sundayOffset);
 
   return {

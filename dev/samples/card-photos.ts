@@ -35,17 +35,16 @@ export interface CardPhotos {
   /** The person's true values, including any that a variation or a defect hides. */
   expected: CardValues;
   person: SamplePerson;
-  variation: CardVariation;
 }
 
 export async function renderCardPhotos(options: CardPhotoOptions): Promise<CardPhotos> {
-  const { person, variation } = resolveCard(options);
+  const { person } = resolveCard(options);
   const [front, back] = await Promise.all([
     renderCardPhoto(options, 'front'),
     renderCardPhoto(options, 'back'),
   ]);
   const expected = { ...person.card, populationCode: person.populationCode };
-  return { front, back, expected, person, variation };
+  return { front, back, expected, person };
 }
 
 export function renderCardPhoto(options: CardPhotoOptions, side: CardSide): Promise<Buffer> {
@@ -85,7 +84,10 @@ function drawCard(options: CardPhotoOptions, side: CardSide): string {
   return drawContent(createRandom(seed, side), person, design);
 }
 
-function resolveCard(options: CardPhotoOptions): Pick<CardPhotos, 'person' | 'variation'> {
+function resolveCard(options: CardPhotoOptions): {
+  person: SamplePerson;
+  variation: CardVariation;
+} {
   const { seed, model, person = generatePerson(seed, { model }) } = options;
   const cardModel = model ?? person.model;
   const variation = generateVariation(createRandom(seed, 'variation'), cardModel);

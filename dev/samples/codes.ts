@@ -7,7 +7,7 @@ const STATE_CODES = `AS BC BS CC CL CM CS CH DF DG GT GR HG JC MC MN
   MS NT NL OC PL QT QR SP SL SR TC TS TL VZ YN ZS`.split(/\s+/);
 const PARTICLES = new Set(['DE', 'DEL', 'LA', 'LOS']);
 const SKIPPED_GIVEN_NAMES = new Set(['JOSE', 'MARIA']);
-const MRZ_LINE_LENGTH = 30;
+export const MRZ_LINE_LENGTH = 30;
 
 interface BirthRecord extends PersonName {
   birthDate: string;

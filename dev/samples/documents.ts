@@ -4,6 +4,7 @@ import { loadFont, type FontWeight } from './fonts';
 import { toTitleCase } from './names';
 import type { SamplePerson } from './person';
 import { createRandom } from './random';
+import { formatAddressLines } from './residences';
 import { drawRectangle, drawText, rasterizeSvg, type Box } from './svg';
 
 /** US Letter, in points. */
@@ -82,14 +83,7 @@ function layOutLetter({ name, address }: SamplePerson, letter: Letter): Page {
   const body = { x: MARGIN, size: 13, weight: 400, color: INK_COLOR } as const;
   const bold = { ...body, weight: 700 } as const;
   const addressee = [name.givenNames, name.firstSurname, name.secondSurname].filter(Boolean);
-  const addressLines = [
-    [
-      `${address.street} ${address.number}`,
-      address.unit && `#${address.unit}`,
-      address.neighborhood,
-    ],
-    [address.city, address.region, address.postalCode, address.country],
-  ].map((parts) => parts.filter(Boolean).join(', '));
+  const addressLines = formatAddressLines(address);
   const getRowY = (index: number): number => 330 + index * 40;
   const rule = { x: MARGIN, width: PAGE_SIZE.width - 2 * MARGIN, height: 1, color: '#b9b9b9' };
 

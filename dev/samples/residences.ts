@@ -1,17 +1,9 @@
+import type { Address } from '@voter/rules';
 import type { Random } from './random';
 
 export interface Residence {
   phone: string;
-  address: {
-    street: string;
-    number: string;
-    unit: string | null;
-    neighborhood: string | null;
-    city: string;
-    region: string | null;
-    postalCode: string;
-    country: string;
-  };
+  address: Omit<Address, 'lat' | 'lng'> & { postalCode: string };
 }
 
 type Locality = [
@@ -86,4 +78,13 @@ export function generateResidence(random: Random, country?: string): Residence {
       country: countryCode,
     },
   };
+}
+
+/** Returns the street line and the locality line. */
+export function formatAddressLines(address: Residence['address']): string[] {
+  const { street, number, unit, neighborhood, city, region, postalCode, country } = address;
+  return [
+    [`${street} ${number}`, unit && `#${unit}`, neighborhood],
+    [city, region, postalCode, country],
+  ].map((parts) => parts.filter(Boolean).join(', '));
 }

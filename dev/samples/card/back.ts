@@ -1,4 +1,4 @@
-import { generateMrzLines } from '../codes';
+import { generateMrzLines, MRZ_LINE_LENGTH } from '../codes';
 import { loadMrzFont } from '../fonts';
 import type { SamplePerson } from '../person';
 import type { Random } from '../random';
@@ -54,7 +54,7 @@ function drawMrz(random: Random, { card, name }: SamplePerson, design: CardDesig
   const lines = generateMrzLines(random, { ...card, ...name, sex });
   const pitch = random.float(25, 26.4);
   const lineHeight = random.float(41, 48);
-  const left = (CARD_SIZE.width - 30 * pitch) / 2;
+  const left = (CARD_SIZE.width - MRZ_LINE_LENGTH * pitch) / 2;
   const top = random.float(392, 408);
   const style = { ...design.value, font: loadMrzFont(), capHeight: random.float(23, 26) };
   const band = { x: 0, y: 350, width: CARD_SIZE.width, height: 190 };

@@ -8,6 +8,10 @@ export interface PrintedField {
   lines: string[];
 }
 
+const VALIDITY_YEAR_COUNT = 10;
+const VOTING_AGE = 18;
+const FIRST_REGISTRATION_YEAR = 1991;
+
 const LABELS = {
   name: ['NOMBRE', 'NAME'],
   address: ['DOMICILIO', 'ADDRESS'],
@@ -51,9 +55,9 @@ function generateValues(
 ): Record<FieldName, (string | null)[]> {
   const { card, name, model } = person;
   const { hasSection, hasGenderLabel } = variation;
-  const issueYear = card.validityYear - 10;
-  const adulthoodYear = Number(card.birthDate.slice(0, 4)) + 18;
-  const registrationYear = Math.min(Math.max(adulthoodYear, 1991), issueYear);
+  const issueYear = card.validityYear - VALIDITY_YEAR_COUNT;
+  const adulthoodYear = Number(card.birthDate.slice(0, 4)) + VOTING_AGE;
+  const registrationYear = Math.min(Math.max(adulthoodYear, FIRST_REGISTRATION_YEAR), issueYear);
   const sex = variation.isSexHidden ? null : card.sex;
   const validityRange = [issueYear, card.validityYear].join(model === '2026' ? '-' : ' - ');
 

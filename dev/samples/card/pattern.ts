@@ -2,9 +2,9 @@ import type { Random } from '../random';
 import { drawRectangle, drawRepeated, drawStroke, formatHsl } from '../svg';
 import { CARD_SIZE, type CardDesign } from './design';
 
-/** Draws a tinted ground with line work, which a reader must not take for accents or strokes. */
+/** Draws a tinted background with line work, which the card reader must not take for ink. */
 export function drawCardPattern(random: Random, { hue, hasLineWork }: CardDesign): string {
-  const groundColor = formatHsl(hue, random.float(10, 40), random.float(86, 95));
+  const backgroundColor = formatHsl(hue, random.float(10, 40), random.float(86, 95));
   const tints = drawRepeated(3, () => {
     const color = formatHsl(hue + random.float(-60, 60), 45, 65, random.float(0.05, 0.18));
     return `<circle cx="${random.float(0, CARD_SIZE.width)}" r="${random.float(60, 260)}"
@@ -15,7 +15,7 @@ export function drawCardPattern(random: Random, { hue, hasLineWork }: CardDesign
     const color = formatHsl(hue + random.float(-40, 40), 35, 45, random.float(0.12, 0.32));
     return drawStroke(tracePattern(random), color, random.float(0.7, 1.5));
   });
-  return drawRectangle({ x: 0, y: 0, ...CARD_SIZE }, groundColor) + tints + lineWork;
+  return drawRectangle({ x: 0, y: 0, ...CARD_SIZE }, backgroundColor) + tints + lineWork;
 }
 
 function traceWaves(random: Random): string {

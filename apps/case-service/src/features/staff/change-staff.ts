@@ -11,15 +11,13 @@ import { listStaff, readStaffMember } from './read-staff';
 import { deleteMemberSessions } from './session-store';
 import { lockStaff, saveStaffAccess } from './staff-store';
 
-type StaffStorage = Pick<Collaborators, 'database' | 'sealer'>;
-
 export function updateStaffMember(
-  storage: StaffStorage,
+  collaborators: Pick<Collaborators, 'database' | 'sealer'>,
   call: Call,
   id: string,
   changes: BodyOf<'PATCH /admin/staff/:id'>,
 ): Promise<StaffMember | Refusal> {
-  return changeStaffMember(storage, call, id, async (transaction, member) => {
+  return changeStaffMember(collaborators, call, id, async (transaction, member) => {
     const wasDisabled = member.state === 'disabled';
     const { role = member.role, isDisabled = wasDisabled } = changes;
     if (role === member.role && isDisabled === wasDisabled) return;
@@ -35,20 +33,19 @@ export function updateStaffMember(
 }
 
 export function resetStaffMember(
-  storage: StaffStorage,
+  collaborators: Pick<Collaborators, 'database' | 'sealer'>,
   call: Call,
   id: string,
 ): Promise<StaffMember | Refusal> {
-  return changeStaffMember(storage, call, id, async (transaction, member) => {
-    await issueInvitation(transaction, storage.sealer, member);
-    await releaseClaims(transaction, id);
+  return changeStaffMember(collaborators, call, id, async (transaction, member) => {
+    await issueInvitation(transaction, collaborators.sealer, member);
     await recordAudit(transaction, call, { action: 'staff_reset', subjectId: id });
   });
 }
 
 /** Runs `applyChange` in a transaction, which rolls back if it leaves no admin who can sign in. */
 async function changeStaffMember(
-  { database, sealer }: StaffStorage,
+  { database, sealer }: Pick<Collaborators, 'database' | 'sealer'>,
   call: Call,
   id: string,
   applyChange: (transaction: Database, member: StaffMember) => Promise<void>,

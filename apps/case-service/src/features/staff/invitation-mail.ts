@@ -1,8 +1,7 @@
 import type { Locale } from '@voter/rules';
 import type { MailContent } from '../../infra/mail/mailer';
 import { renderMail } from '../../infra/mail/render-mail';
-
-export const INVITATION_LIFETIME_DAYS = 3;
+import { INVITATION_LIFETIME_DAYS } from './issue-invitation';
 
 const es = {
   title: 'Active su acceso para revisar solicitudes',

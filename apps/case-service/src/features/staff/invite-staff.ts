@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { BodyOf, StaffMember } from '@voter/contract';
-import { checkEmail, checkText, tidyEmail, tidyText } from '@voter/rules';
+import { checkEmail, checkText, tidyEmail, tidyText, type Locale } from '@voter/rules';
 import type { Collaborators } from '../../collaborators';
 import { runTransaction } from '../../infra/database/transaction';
 import type { Call } from '../../infra/http/principal';
@@ -10,7 +10,7 @@ import { recordAudit } from '../audit/audit-store';
 import { findCredentials } from './credential-store';
 import { issueInvitation } from './issue-invitation';
 import { readStaffMember } from './read-staff';
-import { lockStaff, saveStaffAccess, saveStaffMember } from './staff-store';
+import { listStaffMembers, lockStaff, saveStaffAccess, saveStaffMember } from './staff-store';
 
 type Invitee = BodyOf<'POST /admin/staff'>;
 
@@ -36,26 +36,34 @@ export async function inviteStaff(
 }
 
 /**
- * The operator's way in; gives the invitation's token. An existing member is reset, enabled and
- * made an admin, which recovers a system whose only admin has lost their credentials.
+ * Gives the invitation's token. An existing member is reset, enabled and made an admin, which
+ * recovers a system whose only admin has lost their credentials. They keep their name and locale
+ * unless `input` has new ones.
  */
 export async function inviteAdmin(
   { database, sealer }: Pick<Collaborators, 'database' | 'sealer'>,
   call: Call,
-  input: Omit<Invitee, 'role'>,
+  input: { email: string; name?: string; locale?: Locale },
 ): Promise<string | Refusal> {
-  const invitee = parseInvitee({ ...input, role: 'admin' });
-  if (isRefusal(invitee)) return invitee;
-  const { email, role } = invitee;
+  const email = tidyEmail(input.email);
 
   return runTransaction(database, async (transaction) => {
     await lockStaff(transaction);
-    const existing = await findCredentials(transaction, sealer, { email });
-    const id = existing?.staffId ?? randomUUID();
+    const credentials = await findCredentials(transaction, sealer, { email });
+    const id = credentials?.staffId ?? randomUUID();
+    const [existingMember] = await listStaffMembers(transaction, sealer, [id]);
+    const invitee = parseInvitee({
+      email,
+      role: 'admin',
+      name: input.name ?? existingMember?.name ?? email,
+      locale: input.locale ?? credentials?.locale ?? 'es',
+    });
+    if (isRefusal(invitee)) return invitee;
+
     await saveStaffMember(transaction, sealer, { id, ...invitee });
-    await saveStaffAccess(transaction, id, { role, isDisabled: false });
+    await saveStaffAccess(transaction, id, { role: invitee.role, isDisabled: false });
     await recordAudit(transaction, call, {
-      action: existing ? 'staff_reset' : 'staff_invited',
+      action: credentials ? 'staff_reset' : 'staff_invited',
       subjectId: id,
     });
     return issueInvitation(transaction, sealer, { id, email });

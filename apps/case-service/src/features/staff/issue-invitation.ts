@@ -3,14 +3,18 @@ import type { StaffMember } from '@voter/contract';
 import { addMilliseconds, DAY_MS } from '@voter/rules';
 import type { Database } from '../../infra/database/database';
 import type { Sealer } from '../../infra/sealing/sealer';
+import { releaseClaims } from '../queues/queue-store';
 import { generateAuthenticatorSecret } from './authenticator';
 import { saveCredentials } from './credential-store';
-import { INVITATION_LIFETIME_DAYS } from './invitation-mail';
 import { deleteMemberSessions } from './session-store';
 
+export const INVITATION_LIFETIME_DAYS = 3;
 const TOKEN_BYTES = 32;
 
-/** Replaces a member's credentials with an invitation, ends their sessions and gives its token. */
+/**
+ * Replaces a member's credentials with an invitation, ends their sessions and releases their claims.
+ * Gives the invitation's token.
+ */
 export async function issueInvitation(
   transaction: Database,
   sealer: Sealer,
@@ -24,6 +28,7 @@ export async function issueInvitation(
     passwordHash: null,
   });
   await deleteMemberSessions(transaction, member.id);
+  await releaseClaims(transaction, member.id);
   return token;
 }
 

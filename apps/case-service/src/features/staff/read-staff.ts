@@ -3,14 +3,15 @@ import type { Collaborators } from '../../collaborators';
 import { refuse, type Refusal } from '../../infra/refusal';
 import { listStaffMembers } from './staff-store';
 
-type StaffStorage = Pick<Collaborators, 'database' | 'sealer'>;
-
-export function listStaff({ database, sealer }: StaffStorage): Promise<StaffMember[]> {
+export function listStaff({
+  database,
+  sealer,
+}: Pick<Collaborators, 'database' | 'sealer'>): Promise<StaffMember[]> {
   return listStaffMembers(database, sealer);
 }
 
 export async function readStaffMember(
-  { database, sealer }: StaffStorage,
+  { database, sealer }: Pick<Collaborators, 'database' | 'sealer'>,
   id: string,
 ): Promise<StaffMember | Refusal> {
   const [member] = await listStaffMembers(database, sealer, [id]);

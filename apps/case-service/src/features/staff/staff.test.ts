@@ -15,7 +15,7 @@ const service = useTestService();
 let admin;
 
 beforeEach(async () => {
-  // Holds the time still, so that no authenticator code expires on its way.
+  // Freezes the time, so that no authenticator code expires during a call.
   advanceRealTime(0);
   await service.database.updateTable('staff').set({ is_disabled: true }).execute();
   admin = await service.createStaff('admin');
@@ -137,6 +137,28 @@ describe('an invitation', () => {
       email,
       role: 'admin',
     });
+  });
+});
+
+describe('invite-admin with the address of a member', () => {
+  test('keeps their name and language', async () => {
+    const { id, name, email } = (await postInvitation({ locale: 'en' })).body;
+    await runAdminCommand(service, ['invite-admin', email]);
+    await service.runDueJobs();
+    expect((await admin.call('GET /review/staff')).body.at(-1)).toMatchObject({
+      id,
+      name,
+      role: 'admin',
+    });
+    expect(service.mail.messages.findLast(({ to }) => to === email).text).toContain('Hello');
+  });
+
+  test('releases their claims', async () => {
+    const { call, email } = await createActiveMember();
+    const params = { id: (await (await service.createApplicant()).submitRequest()).id };
+    expect((await call('POST /review/requests/:id/claim', { params })).status).toBe(200);
+    await runAdminCommand(service, ['invite-admin', email]);
+    expect((await admin.call('GET /review/requests/:id', { params })).body.claim).toBeNull();
   });
 });
 

@@ -44,3 +44,8 @@ export const darkPalette: Palette = {
   focus: '#FFD54A',
   backdrop: '#000000B3',
 };
+
+/** SVG paths of the product's mark, a ballot going into a box, stroked on a grid of 24 units. */
+export const BALLOT_OUTLINE_PATH = 'M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14';
+export const BALLOT_CHECK_PATH = 'M9.5 8.5l2 2l3-4';
+export const BALLOT_MARK_PATH = BALLOT_OUTLINE_PATH + BALLOT_CHECK_PATH;

@@ -1,3 +1,4 @@
+import { BALLOT_MARK_PATH } from '@voter/palette';
 import type { ReactNode } from 'react';
 
 export function BallotMark(): ReactNode {
@@ -11,7 +12,7 @@ export function BallotMark(): ReactNode {
       strokeWidth={2}
       aria-hidden
     >
-      <path d="M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14M9.5 8.5l2 2l3-4" />
+      <path d={BALLOT_MARK_PATH} />
     </svg>
   );
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { BALLOT_MARK_PATH, lightPalette as colors } from '@voter/palette';
 import PDFDocument from 'pdfkit';
-import { lightPalette as colors } from '@voter/palette';
 
 // Lengths are in points. Each function draws at the cursor, `page.y`, and moves it down.
 type Page = PDFKit.PDFDocument;
@@ -9,7 +9,6 @@ type Page = PDFKit.PDFDocument;
 const MARGIN = 56;
 const WIDTH = 500;
 const LABEL_WIDTH = 110;
-const BALLOT_MARK_PATH = 'M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14M9.5 8.5l2 2l3-4';
 
 // The built-in PDF fonts cover only Western European letters, so all data is set in these.
 const serifFont = readFont('400Regular');

@@ -1,3 +1,4 @@
+import { BALLOT_MARK_PATH } from '@voter/palette';
 import { wording, type Locale } from '@voter/rules';
 import { html, type Html } from '../../../infra/html/html';
 import { signInRefusals, type SignInField, type SignInRefusal } from '../sign-in-refusal';
@@ -11,7 +12,7 @@ export interface PageState {
 
 const iconPaths = {
   back: 'M15 5l-7 7l7 7',
-  ballot: 'M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14M9.5 8.5l2 2l3-4',
+  ballot: BALLOT_MARK_PATH,
   check: 'M4.5 12.5l5 5l10-11',
   error: 'M8 2.5h8l5.5 5.5v8L16 21.5H8L2.5 16V8zM12 7.5v5.5M12 16.5v.1',
 };

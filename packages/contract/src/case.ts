@@ -53,7 +53,6 @@ const caseNoteSchema = z.object({
   at: instantSchema,
   text: z.string(),
 });
-export type CaseNote = z.infer<typeof caseNoteSchema>;
 
 export const caseSchema = requestSchema.extend({
   checks: z.array(checkSchema).describe('The automatic checks that failed.'),

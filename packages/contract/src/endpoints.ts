@@ -26,13 +26,13 @@ export type EndpointName = keyof typeof endpoints;
 
 type Part = 'params' | 'query' | 'body' | 'response';
 
-/** What a caller sends as `part`; undefined when the endpoint has no such part. */
+/** What a caller sends as the part `Key`; undefined when the endpoint has no such part. */
 export type InputOf<Name extends EndpointName, Key extends Part> =
   (typeof endpoints)[Name] extends Record<Key, infer Schema extends z.ZodType>
     ? z.input<Schema>
     : undefined;
 
-/** `part` after parsing; undefined when the endpoint has no such part. */
+/** The part `Key` after parsing; undefined when the endpoint has no such part. */
 export type OutputOf<Name extends EndpointName, Key extends Part> =
   (typeof endpoints)[Name] extends Record<Key, infer Schema extends z.ZodType>
     ? z.output<Schema>

@@ -1,6 +1,6 @@
 export type { Account, AccountExport } from './accounts';
 export { auditActions, type AuditAction } from './audit-actions';
-export type { Case, CaseNote, Check, Revision } from './case';
+export type { Case, Check, Revision } from './case';
 export type { CurrentElection, Election, ElectionDefinition, ManagedElection } from './elections';
 export { MAX_AUTHORITY_PHONES } from './elections';
 export type { Endpoint } from './endpoint';
@@ -9,7 +9,8 @@ export type { Locality } from './locations';
 export type { Delivery, Notice, PushScreen } from './notice';
 export { idSchema } from './primitives';
 export * from './problem';
-export { queueNames, type CasePage, type CaseSummary, type QueueName } from './queues';
+export { claimableQueueNames, queueNames, type QueueName } from './queue-names';
+export type { CasePage, CaseSummary } from './queues';
 export type { AuditEntry, Dashboard, ListExport } from './reports';
 export type { Observation, RequestDocument, StatusEvent, VoterRequest } from './request';
 export type { Submission, SubmissionResult } from './request-endpoints';

@@ -10,10 +10,8 @@ import {
   instantSchema,
   typedTextSchema,
 } from './primitives';
+import { claimableQueueNames, queueNames } from './queue-names';
 import { requestSchema } from './request';
-
-export const queueNames = ['new', 'answered', 'mine', 'waiting', 'supervisor'] as const;
-export type QueueName = (typeof queueNames)[number];
 
 const caseSummarySchema = requestSchema
   .pick({ id: true, folio: true, modality: true, status: true, submittedAt: true, updatedAt: true })
@@ -41,7 +39,7 @@ export const queueEndpoints = {
   },
   'POST /review/next-case': {
     summary: 'Claim the oldest unclaimed case; answered ones go first unless a queue is named',
-    body: z.object({ queue: z.enum(['new', 'answered']).optional() }),
+    body: z.object({ queue: z.enum(claimableQueueNames).optional() }),
     response: z.object({ case: caseSchema.nullable() }),
   },
   // A POST keeps names and codes out of URLs and logs.

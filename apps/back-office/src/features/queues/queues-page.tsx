@@ -1,4 +1,4 @@
-import { queueNames, type QueueName } from '@voter/contract';
+import { claimableQueueNames, queueNames, type QueueName } from '@voter/contract';
 import { isOneOf } from '@voter/rules';
 import { Inbox } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
@@ -55,7 +55,7 @@ function QueueList({ queue }: { queue: QueueName }): ReactNode {
     query: { cursor: cursors.at(-1) },
   });
   const title = t(`queues.descriptions.${queue}`);
-  const isClaimable = queue === 'new' || queue === 'answered';
+  const isClaimable = isOneOf(claimableQueueNames, queue);
   return (
     <Section title={title} actions={isClaimable && <NextCaseButton queue={queue} />}>
       <PagedList

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { documentKinds, isAbroad, isDocumentRequired, type DocumentKind } from '@voter/rules';
+import { buildUploadForm } from '../../dev/demo/demo-client';
 import { generatePerson, toRequestFields } from '../../dev/samples/person';
 import { issueToken } from '../../dev/stand-ins/token-issuer';
 import { createCaller } from './caller';
@@ -31,10 +32,7 @@ export async function createApplicant(
 /** The steps of an applicant's journey. Each asserts that it succeeded. */
 export function createApplicantActions(call: ReturnType<typeof createCaller>, electionId: string) {
   async function uploadFile(requestId: string, kind: DocumentKind, content?: Buffer) {
-    const body = new FormData();
-    body.set('requestId', requestId);
-    body.set('kind', kind);
-    body.set('file', new Blob([content ?? (await createDistinctImage())]));
+    const body = buildUploadForm(requestId, kind, content ?? (await createDistinctImage()));
     const response = await call('POST /uploads', { body });
     assert.equal(response.status, 201, JSON.stringify(response.body));
     return response.body.mediaId;

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, rename } from 'node:fs/promises';
+import { buildUploadForm } from '../../dev/demo/demo-client';
 import { createPageImage } from './files';
 
 /** Sends an upload and gives the response, whatever its status. Each part has a valid default. */
 export async function sendUpload(applicant, { idempotencyKey, ...parts } = {}) {
-  const body = new FormData();
-  body.set('requestId', parts.requestId ?? randomUUID());
-  body.set('kind', parts.kind ?? 'address_proof');
-  body.set('file', new Blob([await (parts.file ?? createPageImage().jpeg().toBuffer())]));
+  const body = buildUploadForm(
+    parts.requestId ?? randomUUID(),
+    parts.kind ?? 'address_proof',
+    await (parts.file ?? createPageImage().jpeg().toBuffer()),
+  );
   return applicant.call('POST /uploads', { body, idempotencyKey });
 }
 

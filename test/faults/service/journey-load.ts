@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { documentKinds, isDocumentRequired } from '@voter/rules';
+import { buildUploadForm } from '../../../dev/demo/demo-client';
 import { generatePerson, toRequestFields } from '../../../dev/samples/person';
 import { issueToken } from '../../../dev/stand-ins/token-issuer';
 import { createCaller } from '../../support/caller';
@@ -56,11 +57,8 @@ async function runJourney({ url, collaborators, election }, { createClient, revi
   async function uploadDocument(kind) {
     // The size identifies the file after the service has re-encoded it.
     const size = { width: 200 + seed, height: 150 + files.length };
-    const body = new FormData();
-    body.set('requestId', id);
-    body.set('kind', kind);
-    body.set('file', new Blob([await createPageImage(size.width, size.height).jpeg().toBuffer()]));
-    const { mediaId } = await applicant.upload(body);
+    const content = await createPageImage(size.width, size.height).jpeg().toBuffer();
+    const { mediaId } = await applicant.upload(buildUploadForm(id, kind, content));
     files.push({ mediaId, ...size });
     return { kind, mediaId };
   }

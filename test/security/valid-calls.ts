@@ -23,28 +23,31 @@ const OBSERVATIONS = Object.keys(CHANGES).map((target) => ({ target, reasonCode:
 const OBSERVE = ['observations', { observations: OBSERVATIONS }];
 const REJECTION = { reasonCode: 'not_eligible', note: 'Note' };
 
-const asApplicant =
+const defineApplicantCall =
   (buildInput = () => ({})) =>
   async (service) => {
     const applicant = await service.createApplicant();
     return { token: applicant.token, ...(await buildInput(applicant, service)) };
   };
 
-const asAdmin =
+const defineAdminCall =
   (buildInput = () => ({})) =>
   async (service) => ({
     token: (await service.createStaff('admin')).token,
     ...(await buildInput(service)),
   });
 
-const onElection = (input) =>
-  asAdmin(({ election }) => ({ params: { id: election.id }, ...input }));
+const defineElectionCall = (input) =>
+  defineAdminCall(({ election }) => ({ params: { id: election.id }, ...input }));
 
-const onMember = (body) =>
-  asAdmin(async (service) => ({ params: { id: (await service.createStaff()).staffId }, body }));
+const defineMemberCall = (body) =>
+  defineAdminCall(async (service) => ({
+    params: { id: (await service.createStaff()).staffId },
+    body,
+  }));
 
 /** `caller` is the case's applicant or reviewer, or a supervisor. `firstAction` sets the status. */
-const onCase =
+const defineCaseCall =
   (caller, buildBody?, firstAction = ['claim']) =>
   async (service) => {
     const claimedCase = await createClaimedCase(service);
@@ -69,40 +72,42 @@ async function openInvitation({ call, collaborators }) {
 /** For each endpoint, creates the records for a call that succeeds, and gives its token and input. */
 export const validCalls = {
   'GET /elections/current': () => ({}),
-  'GET /account': asApplicant(),
-  'GET /account/export': asApplicant(),
-  'DELETE /account': asApplicant(),
-  'PATCH /account': asApplicant((_applicant, { election }) => ({
+  'GET /account': defineApplicantCall(),
+  'GET /account/export': defineApplicantCall(),
+  'DELETE /account': defineApplicantCall(),
+  'PATCH /account': defineApplicantCall((_applicant, { election }) => ({
     body: { consentVersion: election.privacyNotice.version, locale: 'en', pushToken: randomUUID() },
   })),
-  'POST /uploads': asApplicant(async () => {
+  'POST /uploads': defineApplicantCall(async () => {
     const file = new Blob([await createPageImage().jpeg().toBuffer()]);
     return { body: { requestId: randomUUID(), kind: 'signature', file } };
   }),
-  'GET /media/:id': asApplicant(async (applicant) => {
+  'GET /media/:id': defineApplicantCall(async (applicant) => {
     const { mediaId, url } = (await sendUpload(applicant)).body;
     return { params: { id: mediaId }, query: Object.fromEntries(new URL(url).searchParams) };
   }),
-  'POST /card-readings': asApplicant(async (applicant) => {
+  'POST /card-readings': defineApplicantCall(async (applicant) => {
     const mediaId = await applicant.uploadFile(randomUUID(), 'card_front', await createPdf());
     return { body: { frontImageId: mediaId, backImageId: mediaId } };
   }),
-  'POST /locations/reverse-geocode': asApplicant(() => ({ body: { lat: 34.05, lng: -118.24 } })),
-  'POST /requests': asApplicant(async (applicant) => ({
+  'POST /locations/reverse-geocode': defineApplicantCall(() => ({
+    body: { lat: 34.05, lng: -118.24 },
+  })),
+  'POST /requests': defineApplicantCall(async (applicant) => ({
     body: await applicant.prepareSubmission({ address: { lat: 34.05, lng: -118.24 } }),
   })),
-  'GET /requests': asApplicant(),
-  'DELETE /requests/:id': asApplicant(() => ({ params: { id: randomUUID() } })),
-  'GET /requests/:id': onCase('applicant'),
-  'GET /requests/:id/receipt.pdf': onCase('applicant'),
-  'PATCH /requests/:id': onCase(
+  'GET /requests': defineApplicantCall(),
+  'DELETE /requests/:id': defineApplicantCall(() => ({ params: { id: randomUUID() } })),
+  'GET /requests/:id': defineCaseCall('applicant'),
+  'GET /requests/:id/receipt.pdf': defineCaseCall('applicant'),
+  'PATCH /requests/:id': defineCaseCall(
     'applicant',
     async ({ id }, { applicant }) => ({
       changes: { ...CHANGES, signature: await applicant.uploadFile(id, 'signature') },
     }),
     ['unlock', { fields: [...Object.keys(CHANGES), 'signature'] }],
   ),
-  'POST /requests/:id/responses': onCase(
+  'POST /requests/:id/responses': defineCaseCall(
     'applicant',
     ({ observations }) => ({
       changes: CHANGES,
@@ -110,40 +115,43 @@ export const validCalls = {
     }),
     OBSERVE,
   ),
-  'POST /requests/:id/cancel': onCase('applicant', () => ({ reason: 'other', details: 'Details' })),
+  'POST /requests/:id/cancel': defineCaseCall('applicant', () => ({
+    reason: 'other',
+    details: 'Details',
+  })),
 
-  'GET /review/requests/:id': onCase('reviewer'),
-  'POST /review/requests/:id/claim': onCase('reviewer'),
-  'POST /review/requests/:id/release': onCase('reviewer'),
-  'POST /review/requests/:id/observations': onCase('reviewer', () => ({
+  'GET /review/requests/:id': defineCaseCall('reviewer'),
+  'POST /review/requests/:id/claim': defineCaseCall('reviewer'),
+  'POST /review/requests/:id/release': defineCaseCall('reviewer'),
+  'POST /review/requests/:id/observations': defineCaseCall('reviewer', () => ({
     observations: [{ ...OBSERVATIONS[0], message: 'Note', dueAt: getLaterInstant(10) }],
   })),
-  'POST /review/requests/:id/unlock': onCase('reviewer', () => ({ fields: ['signature'] })),
-  'POST /review/requests/:id/accept': onCase('reviewer', () => ({})),
-  'POST /review/requests/:id/reject': onCase('reviewer', () => REJECTION),
-  'POST /review/requests/:id/revoke': onCase('supervisor', () => REJECTION, ['accept']),
-  'POST /review/requests/:id/extend': onCase(
+  'POST /review/requests/:id/unlock': defineCaseCall('reviewer', () => ({ fields: ['signature'] })),
+  'POST /review/requests/:id/accept': defineCaseCall('reviewer', () => ({})),
+  'POST /review/requests/:id/reject': defineCaseCall('reviewer', () => REJECTION),
+  'POST /review/requests/:id/revoke': defineCaseCall('supervisor', () => REJECTION, ['accept']),
+  'POST /review/requests/:id/extend': defineCaseCall(
     'supervisor',
     () => ({ dueAt: getLaterInstant(20) }),
     OBSERVE,
   ),
-  'POST /review/requests/:id/withdraw': onCase(
+  'POST /review/requests/:id/withdraw': defineCaseCall(
     'supervisor',
     ({ observations }) => ({ observationId: observations[0].id }),
     OBSERVE,
   ),
-  'POST /review/requests/:id/notes': onCase('reviewer', () => ({ text: 'Note' })),
-  'POST /review/requests/:id/resend': onCase('reviewer', async ({ id }, { reviewer }) => {
+  'POST /review/requests/:id/notes': defineCaseCall('reviewer', () => ({ text: 'Note' })),
+  'POST /review/requests/:id/resend': defineCaseCall('reviewer', async ({ id }, { reviewer }) => {
     const { body } = await reviewer.call('GET /review/requests/:id', { params: { id } });
     return { noticeId: body.notices[0].id };
   }),
-  'GET /review/queues': asAdmin(),
-  'GET /review/queues/:queue': asAdmin(() => ({
+  'GET /review/queues': defineAdminCall(),
+  'GET /review/queues/:queue': defineAdminCall(() => ({
     params: { queue: 'new' },
     query: { cursor: `1_${randomUUID()}` },
   })),
-  'POST /review/next-case': asAdmin(() => ({ body: { queue: 'new' } })),
-  'POST /review/search': asAdmin(({ election }) => ({
+  'POST /review/next-case': defineAdminCall(() => ({ body: { queue: 'new' } })),
+  'POST /review/search': defineAdminCall(({ election }) => ({
     body: {
       text: 'Ana',
       electionId: election.id,
@@ -153,32 +161,32 @@ export const validCalls = {
       cursor: `1_${randomUUID()}`,
     },
   })),
-  'GET /review/audit': asAdmin(() => ({
+  'GET /review/audit': defineAdminCall(() => ({
     query: { requestId: randomUUID(), actorId: randomUUID(), cursor: '1' },
   })),
 
-  'GET /review/elections': asAdmin(),
-  'GET /review/elections/:id/dashboard': onElection(),
-  'GET /review/elections/:id/exports': onElection(),
-  'GET /review/elections/:id/accepted.csv': asAdmin(async ({ createStaff, election }) => {
+  'GET /review/elections': defineAdminCall(),
+  'GET /review/elections/:id/dashboard': defineElectionCall(),
+  'GET /review/elections/:id/exports': defineElectionCall(),
+  'GET /review/elections/:id/accepted.csv': defineAdminCall(async ({ createStaff, election }) => {
     const input = { params: { id: election.id }, query: { modality: 'abroad_postal' } };
     await (await createStaff('supervisor')).call('GET /review/elections/:id/accepted.csv', input);
     return { ...input, query: { ...input.query, since: 1 } };
   }),
-  'PUT /admin/elections/:id': asAdmin(() => ({
+  'PUT /admin/elections/:id': defineAdminCall(() => ({
     params: { id: randomUUID() },
     body: buildDemoElection(new Date()),
   })),
-  'POST /admin/elections/:id/make-current': onElection(),
+  'POST /admin/elections/:id/make-current': defineElectionCall(),
 
-  'GET /staff/session': asAdmin(),
-  'DELETE /staff/session': asAdmin(),
-  'GET /review/staff': asAdmin(),
-  'POST /admin/staff': asAdmin(() => ({
+  'GET /staff/session': defineAdminCall(),
+  'DELETE /staff/session': defineAdminCall(),
+  'GET /review/staff': defineAdminCall(),
+  'POST /admin/staff': defineAdminCall(() => ({
     body: { name: 'Ana', email: createEmail(), role: 'reviewer', locale: 'en' },
   })),
-  'PATCH /admin/staff/:id': onMember({ role: 'supervisor', isDisabled: false }),
-  'POST /admin/staff/:id/reset': onMember({}),
+  'PATCH /admin/staff/:id': defineMemberCall({ role: 'supervisor', isDisabled: false }),
+  'POST /admin/staff/:id/reset': defineMemberCall({}),
   'POST /staff/invitation/open': async (service) => ({
     body: { token: (await openInvitation(service)).acceptance.token },
   }),

@@ -48,7 +48,7 @@ export function createOAuthClient(baseUrl: string, clientId: string): OAuthClien
       if (response.status !== 400 && response.status !== 401) {
         return readJson<TokenResponse>(response);
       }
-      // Only the service's own verdict (RFC 6749, section 5.2) ends a session, never a proxy's page.
+      // Only `invalid_grant` (RFC 6749, section 5.2) ends a session, never a proxy's error page.
       const { error } = (await response.json()) as { error?: string };
       return fail(error === 'invalid_grant' ? 'unauthenticated' : 'malformed_request');
     });

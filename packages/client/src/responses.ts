@@ -53,7 +53,7 @@ const codesByStatus: Partial<Record<number, ProblemCode>> = {
 
 async function readFailure(response: HttpResponse): Promise<Failed> {
   const isProblem = response.headers.get('content-type')?.includes('problem+json');
-  // The media type vouches for the shape.
+  // The content type implies the shape, so the body is not validated.
   const problem = isProblem ? (JSON.parse(await response.text()) as Problem) : null;
   const retryAfterSeconds = Number(response.headers.get('retry-after'));
   return {

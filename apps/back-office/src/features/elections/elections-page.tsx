@@ -52,7 +52,7 @@ export function ElectionsPage(): ReactNode {
 function ElectionTable({ elections }: { elections: ManagedElection[] }): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
-  const [candidate, setCandidate] = useState<ManagedElection | null>(null);
+  const [selectedElection, setSelectedElection] = useState<ManagedElection | null>(null);
   const columns: Column<ManagedElection>[] = [
     {
       title: t('common.name'),
@@ -79,7 +79,7 @@ function ElectionTable({ elections }: { elections: ManagedElection[] }): ReactNo
         election.isCurrent ? (
           <Stamp tone="success" icon={Check} label={t('elections.current')} />
         ) : (
-          <Button variant="default" size="xs" onClick={() => setCandidate(election)}>
+          <Button variant="default" size="xs" onClick={() => setSelectedElection(election)}>
             {t('elections.makeCurrent')}
           </Button>
         ),
@@ -96,7 +96,9 @@ function ElectionTable({ elections }: { elections: ManagedElection[] }): ReactNo
         rows={elections}
         getRowKey={({ id }) => id}
       />
-      {candidate && <MakeCurrentDialog election={candidate} onClose={() => setCandidate(null)} />}
+      {selectedElection && (
+        <MakeCurrentDialog election={selectedElection} onClose={() => setSelectedElection(null)} />
+      )}
     </>
   );
 }

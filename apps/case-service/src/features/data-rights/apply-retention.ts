@@ -9,12 +9,12 @@ import { deleteRequestUploads } from '../uploads/deletion-store';
 import {
   anonymizeRequests,
   clearCopiedPhones,
-  countHeldRecords,
-  lockHeldRequests,
-  type HeldRecords,
+  countRetainedRecords,
+  lockRetainedRequests,
+  type RetainedRecords,
 } from './retention-store';
 
-export interface RetentionReport extends HeldRecords {
+export interface RetentionReport extends RetainedRecords {
   election: Election;
   isDue: boolean;
 }
@@ -32,7 +32,7 @@ export async function applyRetention(
   const reports: RetentionReport[] = [];
   for (const election of await elections.listElections()) {
     const isDue = isPastRetention(election, call.now);
-    reports.push({ election, isDue, ...(await countHeldRecords(database, election.id)) });
+    reports.push({ election, isDue, ...(await countRetainedRecords(database, election.id)) });
     if (isDue && !isDryRun) await eraseElection(database, call, election.id);
   }
   if (!isDryRun) await deleteDueFiles(collaborators);
@@ -48,7 +48,7 @@ async function eraseElection(database: Database, call: Call, electionId: string)
   let lastId: string | undefined;
   do {
     lastId = await runTransaction(database, async (transaction) => {
-      const ids = await lockHeldRequests(transaction, electionId, lastId);
+      const ids = await lockRetainedRequests(transaction, electionId, lastId);
       if (ids.length === 0) return undefined;
       await clearCopiedPhones(transaction, ids);
       await anonymizeRequests(transaction, ids);

@@ -3,13 +3,16 @@ import type { Database } from '../../infra/database/database';
 
 const BATCH_SIZE = 500;
 
-export interface HeldRecords {
+export interface RetainedRecords {
   requestCount: number;
   fileCount: number;
 }
 
 /** Counts the election's requests that still hold personal data, and their files. */
-export function countHeldRecords(database: Database, electionId: string): Promise<HeldRecords> {
+export function countRetainedRecords(
+  database: Database,
+  electionId: string,
+): Promise<RetainedRecords> {
   return database
     .selectFrom('requests')
     .leftJoin('uploads', 'uploads.request_id', 'requests.id')
@@ -23,7 +26,7 @@ export function countHeldRecords(database: Database, electionId: string): Promis
 }
 
 /** Locks the next requests after `afterId` that still hold personal data, and gives their ids. */
-export async function lockHeldRequests(
+export async function lockRetainedRequests(
   transaction: Database,
   electionId: string,
   afterId: string | undefined,

@@ -62,7 +62,7 @@ test("moving the election's clock does not expire a token", async () => {
   expect(await getStatus(tokens.access_token)).toBe(200);
 });
 
-test("an erased account's token stays dead after its address signs in again", async () => {
+test("an erased account's token is still refused after its address signs in again", async () => {
   await service.call('DELETE /account', {
     headers: { authorization: `Bearer ${tokens.access_token}` },
   });

@@ -20,7 +20,7 @@ async function startWithCode(email = createEmail()) {
   return { ...attempt, code: await attempt.requestCode(email) };
 }
 
-async function guessWrongly({ visit, code }, count) {
+async function submitWrongCodes({ visit, code }, count) {
   for (let index = 0; index < count; index += 1) await visit('/code', { code: alterCode(code) });
 }
 
@@ -102,7 +102,7 @@ test.each([
   [5, false],
 ])('after %i wrong tries, the right code signs in: %s', async (count, expected) => {
   const attempt = await startWithCode();
-  await guessWrongly(attempt, count);
+  await submitWrongCodes(attempt, count);
 
   expect(isSignedIn(await attempt.visit('/code', { code: attempt.code }))).toBe(expected);
 });
@@ -119,7 +119,7 @@ test('simultaneous guesses share the five tries', async () => {
 
 test('an incomplete code does not cost a try', async () => {
   const attempt = await startWithCode();
-  await guessWrongly({ ...attempt, code: '123' }, 6);
+  await submitWrongCodes({ ...attempt, code: '123' }, 6);
 
   expect(isSignedIn(await attempt.visit('/code', { code: attempt.code }))).toBe(true);
 });
@@ -134,7 +134,7 @@ test('a resent code signs in', async () => {
 
 test('a resend does not reset the count of tries', async () => {
   const attempt = await startWithCode();
-  await guessWrongly(attempt, 4);
+  await submitWrongCodes(attempt, 4);
   await attempt.visit('/resend', {});
 
   const page = await attempt.visit('/code', { code: alterCode(attempt.readCode()) });
@@ -144,7 +144,7 @@ test('a resend does not reset the count of tries', async () => {
 
 test('an exhausted attempt links to a new one that the app can still redeem', async () => {
   const attempt = await startWithCode();
-  await guessWrongly(attempt, 5);
+  await submitWrongCodes(attempt, 5);
   const { html } = await attempt.visit('/resend', {});
   const { visit } = attempt.userAgent;
 
@@ -160,7 +160,7 @@ test('an exhausted attempt links to a new one that the app can still redeem', as
 test("a stranger's guesses lock an address for minutes only", async () => {
   const email = createEmail();
   advanceRealTime(0);
-  for (let index = 0; index < 4; index += 1) await guessWrongly(await startWithCode(email), 5);
+  for (let index = 0; index < 4; index += 1) await submitWrongCodes(await startWithCode(email), 5);
   const { code, visit } = await startWithCode(email);
   expect((await visit('/code', { code })).status).toBe(429);
 

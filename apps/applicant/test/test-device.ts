@@ -37,6 +37,7 @@ export function createTestDevice(overrides: Partial<Device> = {}) {
     },
     convertImage: async (bytes) => ({ bytes, format: 'png' }),
     sharing: { shareFile: async () => undefined, removeTemporaryFiles: doNothing },
+    signInBrowser: { clientId: 'voter-phone' },
     links: {
       hasAddressBar: false,
       getInitialUrl: async () => null,

@@ -1,6 +1,6 @@
+import type { Result } from '@voter/client';
 import type { Bytes, DocumentFile, FileSource, PickFailureCode } from '../../device/device';
 import { prepareDocument, type PrepareFailureCode } from '../../device/prepare-document';
-import type { Result } from '@voter/client';
 import type { AccountScope } from '../account-scope';
 import { getWorkKey } from '../storage/storage-keys';
 import { applyAttachmentEvent, isFrozen } from '../work/unsent-work';
@@ -47,7 +47,9 @@ export async function attachFile(
   slot: Slot,
   { bytes, format }: DocumentFile,
 ): Promise<AttachmentRefusal | null> {
-  const { device, userId, work } = scope;
+  const { device, session, userId, work } = scope;
+  // A download or a conversion can end after a sign-out, and nothing would remove its file.
+  if (session.getState().userId !== userId) return null;
   if (isFrozen(work.getState(), slot.requestId)) return null;
 
   const id = device.createId();

@@ -5,7 +5,7 @@ import { attachFile } from '../attachments/attach-file';
 import { getServerTime } from '../queries/use-election';
 import { downloadDocument } from '../requests/download-document';
 import { findAttachment } from '../work/unsent-work';
-import { createDraft } from './draft';
+import { applyProvenAddress, createDraft, type Draft } from './draft';
 import { copyRequestFields } from './draft-fields';
 import { addDraft, updateDraft } from './update-draft';
 
@@ -17,38 +17,41 @@ export async function startDraftFrom(scope: AccountScope, request: VoterRequest)
   const fields = copyRequestFields(request);
   const emptyDraft = createDraft(requestId, request.modality, getServerTime(scope));
   // Marked as touched, or reading the same photos again would undo earlier corrections.
-  addDraft(scope, { ...emptyDraft, step: 'modality', fields, touchedFields: [...fieldPaths] });
+  const draft: Draft = { ...emptyDraft, step: 'modality', fields, touchedFields: [...fieldPaths] };
+  addDraft(scope, draft);
 
   const documents = request.documents.filter((document) => isReusable(document, request));
-  await Promise.all(documents.map((document) => copyDocument(scope, requestId, document)));
-
-  const work = scope.work.getState();
-  if (work.draft?.id === requestId && findAttachment(work, { requestId, kind: 'address_proof' })) {
-    updateDraft(scope, (draft) => ({ ...draft, provenAddress: fields.address }));
-  }
+  await Promise.all(documents.map((document) => copyDocument(scope, draft, document)));
 }
 
 function isReusable(
   { kind, state }: RequestDocument,
   { modality, observations, rejection }: VoterRequest,
 ): boolean {
-  // An early vote's justification may be health data, which needs consent for each request.
   const causedRejection = observations.some(
     ({ target, reasonCode }) => target === kind && reasonCode === rejection?.reasonCode,
   );
+  // An early vote's justification may be health data, which needs consent for each request.
   return state !== 'rejected' && !isJustification(kind, modality) && !causedRejection;
 }
 
 async function copyDocument(
   scope: AccountScope,
-  requestId: string,
+  initialDraft: Draft,
   document: RequestDocument,
 ): Promise<void> {
   const result = await downloadDocument(scope.client, document);
   const format = result.ok && detectFileFormat(result.value);
-  const slot = { requestId, kind: document.kind };
+  if (!format) return;
+
+  // During the download, the person may have deleted or edited the draft, or filled the slot.
+  const slot = { requestId: initialDraft.id, kind: document.kind };
   const work = scope.work.getState();
-  // During the download, the person may have filled the slot or deleted the draft.
-  if (!format || work.draft?.id !== requestId || findAttachment(work, slot)) return;
-  await attachFile(scope, slot, { bytes: result.value, format });
+  if (work.draft?.id !== initialDraft.id || findAttachment(work, slot)) return;
+  if (isJustification(slot.kind, work.draft.modality)) return;
+
+  const refusal = await attachFile(scope, slot, { bytes: result.value, format });
+  if (!refusal && slot.kind === 'address_proof') {
+    updateDraft(scope, (draft) => applyProvenAddress(draft, initialDraft.fields.address));
+  }
 }

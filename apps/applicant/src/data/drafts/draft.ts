@@ -74,6 +74,10 @@ export function applyLocation(draft: Draft, coordinates: Coordinates, locality: 
   });
 }
 
+export function applyProvenAddress(draft: Draft, provenAddress: DraftFields['address']): Draft {
+  return replaceAddress({ ...draft, provenAddress }, draft.fields.address);
+}
+
 export function applyContact(draft: Draft, account: Pick<Account, 'email' | 'phone'>): Draft {
   const { email, phone } = draft.fields.person;
   return fillUntouchedFields(draft, [

@@ -1,5 +1,5 @@
-import { isTransient } from '@voter/client';
 import { useEffect } from 'react';
+import { deleteDraftUploads } from '../drafts/delete-draft-uploads';
 import { applyContact } from '../drafts/draft';
 import { resolvePendingSubmission } from '../drafts/submit-draft';
 import { updateDraft } from '../drafts/update-draft';
@@ -45,19 +45,10 @@ function useSubmissionCheck(): void {
 }
 
 function useDraftDeletion(): void {
-  const { client, work } = useAccountScope();
+  const scope = useAccountScope();
   const id = useWork(({ deletedDraftIds }) => deletedDraftIds[0] ?? '');
 
-  useBackgroundTask(id ? ['draft-deletion', id] : null, async () => {
-    const result = await client.call('DELETE /requests/:id', { params: { id } });
-    if (result.ok || !isTransient(result.failure.code)) {
-      work.update((state) => ({
-        ...state,
-        deletedDraftIds: state.deletedDraftIds.filter((draftId) => draftId !== id),
-      }));
-    }
-    return result;
-  });
+  useBackgroundTask(id ? ['draft-deletion', id] : null, () => deleteDraftUploads(scope, id));
 }
 
 function useContactPrefill(): void {

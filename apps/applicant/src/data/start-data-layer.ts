@@ -18,12 +18,14 @@ const dataLayers = new WeakMap<Device, Promise<DataLayer>>();
 
 /** Opens the stores, and takes up whatever started or interrupted the app. Waits for no network. */
 export async function startDataLayer(device: Device): Promise<DataLayer> {
+  const isFirstStart = !dataLayers.has(device);
   const opening = dataLayers.get(device) ?? openDataLayer(device);
   dataLayers.set(device, opening);
   const [dataLayer] = await Promise.all([opening, device.startup.loadHeadingFont()]);
 
   await recoverCapture(dataLayer.accountScope.getState());
-  device.sharing.removeTemporaryFiles();
+  // When only the view was recreated, a running capture or upload may still need its file.
+  if (isFirstStart) device.sharing.removeTemporaryFiles();
 
   const initialUrl = await device.links.getInitialUrl();
   if (initialUrl) handleUrl(dataLayer.deviceScope, initialUrl);

@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { files, resetFileSystem } from '../../test/fake-file-system';
+import { Paths, files, resetFileSystem } from '../../test/fake-file-system';
 import { sharing } from './file-sharing';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../test/fake-file-system'));
@@ -7,13 +7,33 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.useFakeTimers();
 
 const bytes = Uint8Array.of(1, 2, 3);
+const receipt = { name: 'receipt.pdf', mimeType: 'application/pdf', bytes };
 
 beforeEach(resetFileSystem);
 
 test('a shared file outlives the share sheet by a minute', async () => {
-  await sharing.shareFile({ name: 'receipt.pdf', mimeType: 'application/pdf', bytes });
+  await sharing.shareFile(receipt);
   expect(files.get(shareAsync.mock.calls[0][0])).toEqual(bytes);
   jest.advanceTimersByTime(60_000);
+  expect(files.size).toBe(0);
+});
+
+test('a file that is shared again gets a full minute again', async () => {
+  await sharing.shareFile(receipt);
+  jest.advanceTimersByTime(50_000);
+
+  await sharing.shareFile(receipt);
+  jest.advanceTimersByTime(50_000);
+
+  expect(files.size).toBe(1);
+});
+
+test('a file that does not fit on the disk is neither shared nor left behind', async () => {
+  Paths.availableDiskSpace = 2;
+
+  await expect(sharing.shareFile(receipt)).rejects.toThrow('Incomplete write');
+
+  expect(shareAsync).not.toHaveBeenCalled();
   expect(files.size).toBe(0);
 });
 

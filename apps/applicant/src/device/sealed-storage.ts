@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import type { Bytes, SealedStorage } from './device';
 import { runExclusive } from './locks';
+import { writeWholeFile } from './write-file';
 
 const KEYCHAIN_ITEM = 'sealing-key';
 const REPLACEMENT_SUFFIX = '.replacement';
@@ -25,7 +26,7 @@ export function createSealedStorage(): SealedStorage {
       // An overwriting move deletes and then renames, so a crash can leave only the replacement.
       if (!current.exists && replacement.exists) replacement.moveSync(current);
       if (!current.exists) return null;
-      return unseal(await current.bytes(), await getSealingKey(), key);
+      return unsealValue(await current.bytes(), await getSealingKey(), key);
     },
     async write(key, bytes) {
       const additionalData = new TextEncoder().encode(key);
@@ -34,14 +35,7 @@ export function createSealedStorage(): SealedStorage {
 
       const [current, replacement] = locateFiles(key);
       directory.create({ idempotent: true });
-      try {
-        replacement.write(combined);
-        // On a full disk, Android writes what fits and reports no error.
-        if (replacement.size !== combined.length) throw new Error(`Incomplete write of ${key}`);
-      } catch (error) {
-        if (replacement.exists) replacement.delete();
-        throw error;
-      }
+      writeWholeFile(replacement, combined);
       replacement.moveSync(current, { overwrite: true });
     },
     remove(key) {
@@ -72,7 +66,7 @@ async function loadOrCreateKey(): Promise<AESEncryptionKey> {
   return key;
 }
 
-async function unseal(
+async function unsealValue(
   combined: Bytes,
   sealingKey: AESEncryptionKey,
   key: string,

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { Bytes } from './device';
+import { writeWholeFile } from './write-file';
 
 const OWN_DIRECTORY = 'Unsealed';
 /** Where Expo's modules write. On iOS, `uploads` holds multipart bodies. */
@@ -8,7 +9,7 @@ const MODULE_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker',
 export function writeTemporaryFile(name: string, bytes: Bytes): File {
   const file = new File(Paths.cache, OWN_DIRECTORY, name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
+  writeWholeFile(file, bytes);
   return file;
 }
 

@@ -21,7 +21,7 @@ beforeEach(() => {
   });
 });
 
-test('the file goes up as a multipart form with its fields', async () => {
+test('the file is uploaded as a multipart form with its fields', async () => {
   await uploadFile(request);
   const { url, headers, fields, signal, file } = request;
   const options = { uploadType: 1, fieldName: 'file', parameters: fields, headers, signal };

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 
 /** With `from: 'review'`, a step returns straight to Review. */
-export type StepParams = { from?: 'review' } | undefined;
+type StepParams = { from?: 'review' } | undefined;
 
 interface RequestParams {
   id: string;

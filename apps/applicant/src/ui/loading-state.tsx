@@ -8,11 +8,11 @@ import { useAnnouncement } from './use-announcement';
 
 const skeletonWidths = ['40%', '100%', '85%', '60%'] as const;
 
-export function LoadingState({ label }: { label?: string }): ReactNode {
+export function LoadingState(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const text = label ?? t('loading');
+  const text = t('loading');
   useAnnouncement(text);
   return (
     <Column>

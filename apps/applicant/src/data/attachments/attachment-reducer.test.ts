@@ -4,7 +4,7 @@ import { reduceAttachments } from './attachment-reducer';
 const slot = { requestId: 'r1', kind: 'signature' };
 const uploaded = { state: 'uploaded', mediaId: 'm1', warnings: [] };
 
-const attach = (id, fileSlot = slot) => ({
+const attachFile = (id, fileSlot = slot) => ({
   type: 'attached',
   file: { ...fileSlot, id, uploadKey: id, format: 'png', byteCount: 1 },
 });
@@ -17,35 +17,37 @@ const failUpload = (uploadKey, code) => ({
 const applyEvents = (...events) => events.reduce(reduceAttachments, []);
 
 test('an attached file waits for its upload', () => {
-  expect(applyEvents(attach('a'))).toMatchObject([{ id: 'a', state: 'waiting' }]);
+  expect(applyEvents(attachFile('a'))).toMatchObject([{ id: 'a', state: 'waiting' }]);
 });
 
 test("the service's answer marks a file as uploaded", () => {
-  expect(applyEvents(attach('a'), finishUpload('a'))).toMatchObject([uploaded]);
+  expect(applyEvents(attachFile('a'), finishUpload('a'))).toMatchObject([uploaded]);
 });
 
 test('a late answer for a replaced file is dropped', () => {
-  const attachments = applyEvents(attach('a'), attach('b'), finishUpload('a'));
+  const attachments = applyEvents(attachFile('a'), attachFile('b'), finishUpload('a'));
   expect(attachments).toMatchObject([{ id: 'b', state: 'waiting' }]);
 });
 
 test('a late answer does not bring back a deleted file', () => {
-  expect(applyEvents(attach('a'), { type: 'removed', slot }, finishUpload('a'))).toEqual([]);
+  expect(applyEvents(attachFile('a'), { type: 'removed', slot }, finishUpload('a'))).toEqual([]);
 });
 
 test('a late failure does not undo an upload', () => {
-  const attachments = applyEvents(attach('a'), finishUpload('a'), failUpload('a', 'timeout'));
+  const attachments = applyEvents(attachFile('a'), finishUpload('a'), failUpload('a', 'timeout'));
   expect(attachments).toMatchObject([uploaded]);
 });
 
 test('the same kind of slot in two requests holds two files', () => {
-  expect(applyEvents(attach('a'), attach('b', { ...slot, requestId: 'r2' }))).toHaveLength(2);
+  expect(applyEvents(attachFile('a'), attachFile('b', { ...slot, requestId: 'r2' }))).toHaveLength(
+    2,
+  );
 });
 
 test('a retried file keeps its idempotency key and joins the end of the queue', () => {
   const attachments = applyEvents(
-    attach('a'),
-    attach('b', { ...slot, kind: 'address_proof' }),
+    attachFile('a'),
+    attachFile('b', { ...slot, kind: 'address_proof' }),
     failUpload('a', 'timeout'),
     { type: 'retried', slot },
   );
@@ -59,12 +61,12 @@ test.each([
   ['password_protected', 'failed'],
   ['file_missing', 'failed'],
 ])('on reconnection, a file that failed with %s is %s', (code, state) => {
-  const attachments = applyEvents(attach('a'), failUpload('a', code), { type: 'resumed' });
+  const attachments = applyEvents(attachFile('a'), failUpload('a', code), { type: 'resumed' });
   expect(attachments).toMatchObject([{ state }]);
 });
 
 test('a file that the service lost is sent again under a new key', () => {
   const mediaLost = { type: 'media_lost', uploadKey: 'a', newUploadKey: 'a2' };
-  const [attachment] = applyEvents(attach('a'), finishUpload('a'), mediaLost);
-  expect(attachment).toEqual({ ...attach('a').file, uploadKey: 'a2', state: 'waiting' });
+  const [attachment] = applyEvents(attachFile('a'), finishUpload('a'), mediaLost);
+  expect(attachment).toEqual({ ...attachFile('a').file, uploadKey: 'a2', state: 'waiting' });
 });

@@ -44,7 +44,7 @@ function waitForUploads(scope: AccountScope, requestId: string): Promise<SendRes
   });
 }
 
-/** Null while a file is still going up. */
+/** Null while a file is still uploading. */
 function getUploadResult(scope: AccountScope, requestId: string): SendResult<MediaIds> | null {
   const attachments = listAttachments(scope.work.getState(), requestId);
   if (attachments.some(({ state }) => state === 'failed')) return fail('upload_failed');

@@ -78,7 +78,7 @@ export function useAttachment(slot: Slot): AttachmentControls {
   };
 }
 
-/** A file that can still go up counts as attached; one that the service refused does not. */
+/** A file that can still be uploaded counts as attached; one that the service refused does not. */
 export function useAttachedKinds(requestId: string): DocumentKind[] {
   return useWork((work) =>
     listAttachments(work, requestId)

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useSWRConfig } from 'swr';
 import type { SendResult } from '../attachments/send-with-uploads';
 import { useAccountScope } from '../scope-context';
@@ -9,7 +8,6 @@ import { getCacheKey } from '../storage/storage-keys';
 import { submitDraft } from './submit-draft';
 
 interface SubmissionControls {
-  isSubmitting: boolean;
   submitDraft: () => Promise<SendResult<SubmittedRequest>>;
   /** Set as the draft disappears, also when a lost reply is recovered or another tab submits. */
   lastSubmission: SubmittedRequest | null;
@@ -18,15 +16,11 @@ interface SubmissionControls {
 export function useSubmission(): SubmissionControls {
   const scope = useAccountScope();
   const { mutate } = useSWRConfig();
-  const [isSubmitting, setIsSubmitting] = useState(false);
 
   return {
-    isSubmitting,
     lastSubmission: useWork((work) => work.lastSubmission),
     async submitDraft() {
-      setIsSubmitting(true);
       const result = await submitDraft(scope);
-      setIsSubmitting(false);
       if (!result.ok) {
         // A deadline may have moved, or another device may have submitted.
         void mutate(ELECTION_KEY);

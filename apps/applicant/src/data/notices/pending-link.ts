@@ -12,11 +12,11 @@ export function openLink(scope: DeviceScope, link: RequestLink): void {
   void holdLinkUntilSignedIn(scope, link);
 }
 
-/** Keeps `link` for after sign-in, unless the session turns out to be alive. */
+/** Keeps `link` for after sign-in, unless the session turns out to be valid. */
 export async function holdLinkUntilSignedIn(scope: DeviceScope, link: RequestLink): Promise<void> {
   const session = scope.session.getState();
   if (session.status === 'signed_in') {
-    // A stored session looks alive until the service refuses it.
+    // A stored session looks valid until the service refuses it.
     const result = await createSessionClient(scope, session.userId).call('GET /account');
     if (result.ok || result.failure.code !== 'unauthenticated') return;
   }

@@ -36,7 +36,7 @@ describe('reduceSession', () => {
 });
 
 describe('getFreshAccessToken', () => {
-  test('a young token is used', () => {
+  test('a fresh token is used', () => {
     expect(getFreshAccessToken(tokens, DAY_MS + 3 * MINUTE_MS)).toBe('a1');
   });
 

@@ -22,9 +22,9 @@ export function SubmitControls({ missingItems, isPending }: SubmitControlsProps)
   const navigation = useNavigation<Navigation>();
   const isOnline = useIsOnline();
   const { status } = useSession();
-  const { isSubmitting, submitDraft } = useSubmission();
+  const { submitDraft } = useSubmission();
   // On success the draft disappears, and `DraftGuard` opens the confirmation.
-  const { run, failureCode } = useAction(submitDraft);
+  const { run, isBusy: isSubmitting, failureCode } = useAction(submitDraft);
 
   if (status === 'draft_only' && isOnline) return <SignInToSubmit />;
   return (

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Account } from '@voter/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { buildIdArray } from '../../infra/database/batching';
 import type { Database } from '../../infra/database/database';
+import { createRowId } from '../../infra/database/row-id';
 import type { AccountRow } from '../../infra/database/tables/accounts';
 import type { Sealer } from '../../infra/sealing/sealer';
 
@@ -19,7 +19,7 @@ export async function findOrCreateAccount(
   sealer: Sealer,
   { authUserId, email, locale }: Pick<Account, 'authUserId' | 'email' | 'locale'>,
 ): Promise<string> {
-  const id = randomUUID();
+  const id = createRowId();
   const created = await database
     .insertInto('accounts')
     .values({
@@ -114,48 +114,6 @@ export async function saveLocale(
   await database.updateTable('accounts').set({ locale }).where('id', '=', id).execute();
 }
 
-/** Takes the token from any other account, so that a shared phone gets one person's pushes. */
-export async function assignPushToken(
-  transaction: Database,
-  sealer: Sealer,
-  id: string,
-  pushToken: string,
-): Promise<void> {
-  const hash = sealer.hash('push-token', pushToken);
-  // No row may hold the token yet, so simultaneous claims need a lock on the token itself.
-  await sql`select pg_advisory_xact_lock(${hash.readBigInt64BE()})`.execute(transaction);
-  await revokePushToken(transaction, sealer, pushToken);
-  await transaction
-    .updateTable('accounts')
-    .set({
-      push_token_hash: hash,
-      sealed_push_token: sealAccountField(sealer, id, 'push-token', pushToken),
-    })
-    .where('id', '=', id)
-    .execute();
-}
-
-/** Removes `pushToken` from whichever account holds it. */
-export async function revokePushToken(
-  database: Database,
-  sealer: Sealer,
-  pushToken: string,
-): Promise<void> {
-  await database
-    .updateTable('accounts')
-    .set({ push_token_hash: null, sealed_push_token: null })
-    .where('push_token_hash', '=', sealer.hash('push-token', pushToken))
-    .execute();
-}
-
-export async function clearPushToken(database: Database, id: string): Promise<void> {
-  await database
-    .updateTable('accounts')
-    .set({ push_token_hash: null, sealed_push_token: null })
-    .where('id', '=', id)
-    .execute();
-}
-
 /** Returns the id of each account, and no row for an erased one. */
 export function buildPhoneUpdate(phones: SealedPhone[]): RawBuilder<unknown> {
   const ids = buildIdArray(phones.map(({ accountId }) => accountId));
@@ -175,9 +133,18 @@ export function sealAccountField(
   return sealer.sealJson(`account-${field}:${id}`, value);
 }
 
+export function openAccountField(
+  sealer: Sealer,
+  id: string,
+  field: SealedField,
+  sealed: Buffer,
+): Promise<string> {
+  return sealer.openJson(`account-${field}:${id}`, sealed);
+}
+
 async function openAccount(sealer: Sealer, row: AccountRow): Promise<Account> {
   const openField = (field: SealedField, sealed: Buffer): Promise<string> =>
-    sealer.openJson(`account-${field}:${row.id}`, sealed);
+    openAccountField(sealer, row.id, field, sealed);
   return {
     id: row.id,
     authUserId: row.auth_user_id,

@@ -4,8 +4,9 @@ import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
 import { writeOnce } from '../../infra/idempotency/write-once';
 import { refuse, type Refusal } from '../../infra/refusal';
 import { recordAudit } from '../audit/audit-store';
-import { assignPushToken, clearPushToken, saveConsent, saveLocale } from './account-store';
+import { saveConsent, saveLocale } from './account-store';
 import { checkConsent } from './check-account';
+import { assignPushToken, clearPushToken } from './push-token-store';
 import { readAccount } from './read-account';
 
 export async function updateAccount(

@@ -1,5 +1,6 @@
 import type { Account, Delivery } from '@voter/contract';
 import type { Collaborators } from '../../collaborators';
+import { runTransaction } from '../../infra/database/transaction';
 import type { Sweep } from '../../infra/jobs/job';
 import { listAccounts } from '../accounts/account-store';
 import { listRequests } from '../requests/request-store';
@@ -27,7 +28,9 @@ export const mailDelivery: Sweep<MailCollaborators> = {
   async run(collaborators, signal, shouldYield) {
     const { clock, database } = collaborators;
     while (!signal.aborted) {
-      const notices = await leaseDueNotices(database, 'email', BATCH_SIZE);
+      const notices = await runTransaction(database, (transaction) =>
+        leaseDueNotices(transaction, 'email', BATCH_SIZE),
+      );
       if (notices.length === 0) return;
       const now = clock.now();
       const results = await mailNotices(collaborators, notices, now);

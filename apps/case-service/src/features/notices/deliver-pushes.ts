@@ -1,8 +1,9 @@
 import { addMilliseconds } from '@voter/rules';
 import type { Collaborators } from '../../collaborators';
+import { runTransaction } from '../../infra/database/transaction';
 import type { Sweep } from '../../infra/jobs/job';
 import { MAX_PUSH_BATCH_SIZE } from '../../infra/push/push-sender';
-import { listAccounts } from '../accounts/account-store';
+import { listPushRecipients } from '../accounts/push-token-store';
 import { RECEIPT_DELAY_MS } from './check-push-receipts';
 import { composeNoticePush } from './compose-notice';
 import { handlePushFailure } from './handle-push-failure';
@@ -22,7 +23,9 @@ export const pushDelivery: Sweep<PushCollaborators> = {
   intervalMs: 500,
   async run(collaborators, signal, shouldYield) {
     while (!signal.aborted) {
-      const notices = await leaseDueNotices(collaborators.database, 'push', MAX_PUSH_BATCH_SIZE);
+      const notices = await runTransaction(collaborators.database, (transaction) =>
+        leaseDueNotices(transaction, 'push', MAX_PUSH_BATCH_SIZE),
+      );
       if (notices.length === 0) return;
       const results = await pushNotices(collaborators, notices);
       // Expo is down or asks for a lower rate, so the next batch waits for the next pass.
@@ -38,7 +41,7 @@ async function pushNotices(
 ): Promise<DeliveryResult[]> {
   const { clock, database, push, sealer } = collaborators;
   const sentAt = clock.now();
-  const accounts = await listAccounts(
+  const recipients = await listPushRecipients(
     database,
     sealer,
     notices.map(({ accountId }) => accountId),
@@ -47,9 +50,9 @@ async function pushNotices(
   const results: DeliveryResult[] = [];
   const outgoing = [];
   for (const notice of notices) {
-    const { pushToken, locale } = accounts.find(({ id }) => id === notice.accountId) ?? {};
-    if (pushToken && locale && !isObsoleteReminder(notice, sentAt)) {
-      outgoing.push({ notice, message: composeNoticePush(notice, { pushToken, locale }) });
+    const recipient = recipients.find(({ accountId }) => accountId === notice.accountId);
+    if (recipient && !isObsoleteReminder(notice, sentAt)) {
+      outgoing.push({ notice, message: composeNoticePush(notice, recipient) });
     } else {
       results.push({ ...notice, outcome: 'skipped' });
     }

@@ -1,7 +1,7 @@
 import type { Delivery } from '@voter/contract';
 import type { Collaborators } from '../../collaborators';
 import type { PushFailure } from '../../infra/push/push-sender';
-import { revokePushToken } from '../accounts/account-store';
+import { revokePushToken } from '../accounts/push-token-store';
 
 /** Drops `pushToken` if its device is gone, and gives the notice's outcome. */
 export async function handlePushFailure(

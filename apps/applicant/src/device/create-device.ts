@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
-import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { convertImage } from './convert-image';
+import { createId } from './create-id';
 import type { Device } from './device';
 import { picker } from './file-picker';
 import { sharing } from './file-sharing';
@@ -22,7 +22,7 @@ export function createDevice(): Device {
   return {
     serviceUrl: getServiceUrl().replace(/\/$/, ''),
     languages: getLocales().flatMap((locale) => locale.languageCode ?? []),
-    createId: randomUUID,
+    createId,
     storage: createSealedStorage(),
     runExclusive,
     picker,

@@ -40,7 +40,7 @@ async function findImage(
   path: keyof CardImageIds,
 ): Promise<StoredUpload | Refusal> {
   const id = idSchema.safeParse(imageIds[path]).data;
-  const upload = id ? await findAccountUpload(database, accountId, { id }) : undefined;
+  const upload = id ? await findAccountUpload(database, accountId, id) : undefined;
   return upload ?? refuse('media_not_found', { errors: [{ path, code: 'media_not_found' }] });
 }
 

@@ -1,7 +1,8 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { hasPassed, isOneTimeCode, tidyCode, type Locale } from '@voter/rules';
 import type { Collaborators } from '../../collaborators';
 import { chargeAttempt, refundAttempt } from '../../infra/credentials/attempt-limits';
+import { createRowId } from '../../infra/database/row-id';
 import { runTransaction } from '../../infra/database/transaction';
 import { findOrCreateAccount } from '../accounts/account-store';
 import { consumeTry, markChallengeMet, type Challenge } from './attempt-store';
@@ -50,7 +51,7 @@ function findOrCreateUser(
     const identity = await findIdentity(transaction, sealer, email);
     if (identity) return identity.authUserId;
 
-    const authUserId = randomUUID();
+    const authUserId = createRowId();
     await findOrCreateAccount(transaction, sealer, { authUserId, email, locale });
     await insertIdentity(transaction, sealer, { authUserId, email });
     return authUserId;

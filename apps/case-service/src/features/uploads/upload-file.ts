@@ -1,26 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import type { Upload } from '@voter/contract';
 import { addMilliseconds, DAY_MS, isActive, type DocumentKind } from '@voter/rules';
 import type { Collaborators } from '../../collaborators';
 import type { Database } from '../../infra/database/database';
+import { createRowId } from '../../infra/database/row-id';
 import { runTransaction } from '../../infra/database/transaction';
 import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import type { Sealer } from '../../infra/sealing/sealer';
 import { lockAccount } from '../accounts/account-store';
 import { recordAudit } from '../audit/audit-store';
+import { findAdmissionFacts } from './admission-store';
 import { cancelOrphanDeletion } from './deletion-store';
 import { refuseFile } from './file-refusal';
 import { signMediaUrl } from './media-url';
+import { getOwnStatus } from './own-status';
 import { writeSealedFile, type FileCollaborators } from './sealed-files';
-import {
-  countLimitedUploads,
-  findAccountUpload,
-  findOwnRequestStatus,
-  insertUpload,
-  type NewUpload,
-  type StoredUpload,
-} from './upload-store';
+import { findAccountUpload, insertUpload, type NewUpload, type StoredUpload } from './upload-store';
 
 export const MAX_UPLOADS_PER_ACCOUNT = 200;
 const LIMIT_RETRY_AFTER_SECONDS = 3600;
@@ -68,20 +63,19 @@ function hashKeyWithForm(sealer: Sealer, idempotencyKey: Buffer, form: UploadFor
 
 async function findRepeatOrRefusal(
   database: Database,
-  { accountId, requestId, idempotencyHash, uploadedAt }: UploadAttempt,
+  attempt: UploadAttempt,
 ): Promise<StoredUpload | Refusal | null> {
+  const { accountId, uploadedAt } = attempt;
+  const facts = await findAdmissionFacts(database, attempt, addMilliseconds(uploadedAt, -DAY_MS));
   const repeated =
-    idempotencyHash &&
-    (await findAccountUpload(database, accountId, { idempotency_hash: idempotencyHash }));
+    facts.repeatedMediaId && (await findAccountUpload(database, accountId, facts.repeatedMediaId));
   if (repeated) return repeated;
 
-  const status = await findOwnRequestStatus(database, accountId, requestId);
+  const status = getOwnStatus(facts.owner, accountId);
   if (!status) return refuse('not_found');
   if (!isActive(status)) return refuse('wrong_status');
 
-  const dayAgo = addMilliseconds(uploadedAt, -DAY_MS);
-  if ((await countLimitedUploads(database, accountId, dayAgo)) < MAX_UPLOADS_PER_ACCOUNT)
-    return null;
+  if (facts.uploadCount < MAX_UPLOADS_PER_ACCOUNT) return null;
   return refuse('rate_limited', {
     errors: [{ path: 'file', code: 'too_many_uploads', count: MAX_UPLOADS_PER_ACCOUNT }],
     retryAfterSeconds: LIMIT_RETRY_AFTER_SECONDS,
@@ -99,7 +93,7 @@ async function storeFile(
   if (outcome.kind === 'refused') return refuseFile(outcome.defect);
 
   const { content, format, warnings } = outcome.file;
-  const mediaId = randomUUID();
+  const mediaId = createRowId();
   const outage = await writeSealedFile(collaborators, mediaId, content);
   if (outage) return outage;
 

@@ -1,5 +1,4 @@
-import type { DocumentKind, FileFormat, PhotoWarningCode, Status } from '@voter/rules';
-import { sql } from 'kysely';
+import type { DocumentKind, FileFormat, PhotoWarningCode } from '@voter/rules';
 import type { Database } from '../../infra/database/database';
 
 export interface StoredUpload {
@@ -56,12 +55,13 @@ export async function hasUploads(database: Database): Promise<boolean> {
 export function findAccountUpload(
   database: Database,
   accountId: string,
-  key: { id: string } | { idempotency_hash: Buffer },
+  mediaId: string,
 ): Promise<StoredUpload | undefined> {
   return database
     .selectFrom('uploads')
     .select(uploadColumns)
-    .where((builder) => builder.and({ account_id: accountId, ...key }))
+    .where('id', '=', mediaId)
+    .where('account_id', '=', accountId)
     .executeTakeFirst();
 }
 
@@ -72,39 +72,4 @@ export function listAccountUploads(database: Database, accountId: string): Promi
     .where('account_id', '=', accountId)
     .orderBy('uploaded_at')
     .execute();
-}
-
-/** Counts the account's uploads that are unattached, or were made after `since`. */
-export async function countLimitedUploads(
-  database: Database,
-  accountId: string,
-  since: Date,
-): Promise<number> {
-  const { uploadCount } = await database
-    .selectFrom('uploads')
-    .select(sql<number>`count(*)::integer`.as('uploadCount'))
-    .where('account_id', '=', accountId)
-    .where(sql<boolean>`(not is_attached or uploaded_at > ${since})`)
-    .executeTakeFirstOrThrow();
-  return uploadCount;
-}
-
-/**
- * Gives the status of a request id, or null if the id is another account's. An id that was not
- * submitted is a draft, and belongs to whoever has uploads under it.
- */
-export async function findOwnRequestStatus(
-  database: Database,
-  accountId: string,
-  requestId: string,
-): Promise<Status | null> {
-  const { rows } = await sql<{ account_id: string; status: Status }>`
-    select 1 as precedence, account_id, status from requests where id = ${requestId}
-    union all
-    (select 2, account_id, 'draft' from uploads where request_id = ${requestId} limit 1)
-    order by precedence
-  `.execute(database);
-  const [owner] = rows;
-  if (!owner) return 'draft';
-  return owner.account_id === accountId ? owner.status : null;
 }

@@ -2,12 +2,19 @@ import {
   getCountryCallingCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
+  type CountryCode,
 } from 'libphonenumber-js/min';
+import memoizeOne from 'memoize-one';
 import type { ValueError } from './field-error';
 import { tidyCode } from './text';
 
 /** Mexico retired these mobile and long-distance prefixes in 2019, and people still type them. */
 const RETIRED_MEXICAN_PREFIX = /^\+52(?:1|01|044|045)(?=\d{10}$)/;
+
+/** A number is checked right after it is tidied, and parsing it costs more than any other field. */
+const parsePhone = memoizeOne((text: string, defaultCountry: CountryCode | undefined) =>
+  parsePhoneNumberFromString(text, { defaultCountry, extract: false }),
+);
 
 /**
  * Converts a phone number to E.164. A national number needs `dialingCountry`, which is never
@@ -18,14 +25,14 @@ export function tidyPhone(text: string, dialingCountry = ''): string {
   // Forms tidy an empty phone on every keystroke, and the parser is slow to refuse it.
   if (!typed) return typed;
   const defaultCountry = isSupportedCountry(dialingCountry) ? dialingCountry : undefined;
-  const parsed = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
+  const parsed = parsePhone(typed, defaultCountry);
   return parsed ? parsed.number.replace(RETIRED_MEXICAN_PREFIX, '+52') : typed;
 }
 
 export function checkPhone(phone: string): ValueError | null {
   if (!phone) return { code: 'required' };
   if (/^\d+$/.test(phone)) return { code: 'country_code_missing' };
-  const isValid = parsePhoneNumberFromString(phone, { extract: false })?.isValid() ?? false;
+  const isValid = parsePhone(phone, undefined)?.isValid() ?? false;
   return isValid ? null : { code: 'invalid_phone' };
 }
 

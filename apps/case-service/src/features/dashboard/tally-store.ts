@@ -61,12 +61,21 @@ export async function sumQueueTallies(database: Database): Promise<Map<string, n
 
 /** Does nothing while another process is merging, because two merges could deadlock. */
 export async function mergeTallyDeltas(database: Database): Promise<void> {
+  // Expanding is the costly step, so the undecided requests of one minute are summed before it.
   await sql`
-    with merged as (
+    with deleted as (
       delete from tally_deltas
       where (select pg_try_advisory_xact_lock(hashtext('merge-tally-deltas')))
         and ctid = any(array(select ctid from tally_deltas limit ${sql.lit(MAX_MERGE_SIZE)}))
-      returning tally_deltas as delta
+      returning *
+    ), merged as (
+      select (
+        sum(sign), election_id, modality, status, country, queue, reason_codes, min(submitted_at),
+        decided_at
+      )::tally_deltas as delta
+      from deleted
+      group by election_id, modality, status, country, queue, reason_codes, decided_at,
+        decided_at - submitted_at, date_trunc('minute', submitted_at)
     )
     insert into tallies
     select election_id, dimension, key, sum(amount) from merged, expand_tally_delta(delta)

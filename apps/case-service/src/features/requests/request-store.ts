@@ -16,7 +16,7 @@ export interface OwnRequest {
 
 type OwnRow = OpenableRow & { locale: Locale };
 
-const findOwnRow = createBatchedQuery(listOwnRows, { collectionMs: 2 });
+const findOwnRow = createBatchedQuery(listOwnRows);
 
 /** Starts a query for rows to pass to `openRequest`. It skips requests erased by retention. */
 export function selectRequests(

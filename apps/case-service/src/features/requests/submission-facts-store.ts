@@ -24,7 +24,7 @@ interface FactsRow extends Omit<SubmissionFacts, 'uploads'> {
 }
 
 /** Gives null after the account's erasure. */
-export const findSubmissionFacts = createBatchedQuery(listSubmissionFacts, { collectionMs: 2 });
+export const findSubmissionFacts = createBatchedQuery(listSubmissionFacts);
 
 async function listSubmissionFacts(
   database: Database,

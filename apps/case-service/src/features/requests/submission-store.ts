@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { buildBatchInsert, buildIdArray, createBatchedQuery } from '../../infra/database/batching';
+import { buildIdArray, createBatchedQuery } from '../../infra/database/batching';
 import { getViolatedConstraint, type Database } from '../../infra/database/database';
 import type { RequestRow } from '../../infra/database/tables/requests';
 import type { Call } from '../../infra/http/principal';
@@ -9,11 +9,14 @@ import { toAuditRow, type NewAuditRow } from '../audit/audit-store';
 import { toRequestRow } from './request-row';
 import type { StoredRequest } from './stored-request';
 
+/** Violated if an account or an upload was deleted after the submission's facts were read. */
+const ROWS_EXIST_CONSTRAINT = 'submission_rows_exist';
+
 const CONFLICT_CONSTRAINTS = [
   'requests_pkey',
   'requests_unique_folio',
   'requests_one_active',
-  'requests_have_account',
+  ROWS_EXIST_CONSTRAINT,
 ];
 
 interface SubmissionRows {
@@ -23,7 +26,7 @@ interface SubmissionRows {
   mediaIds: string[];
 }
 
-const insertInBatch = createBatchedQuery(insertSubmissions, { collectionMs: 5 });
+const insertInBatch = createBatchedQuery(insertSubmissions);
 
 /**
  * Writes the request with its audit entry and notice, attaches its uploads and copies its phone to
@@ -71,8 +74,6 @@ async function insertAllOrNone(
 
   const hasAllAccounts = sql`(select count(*) from account) = ${submissions.length}`;
   const hasAllUploads = sql`(select count(*) from attached) = ${mediaIds.length}`;
-  // Null if an account or an upload has just been deleted, which fails the whole statement.
-  const accountId = sql`case when ${hasAllAccounts} and ${hasAllUploads} then account_id end`;
 
   // `attached` reads `account` so that the accounts are locked first, in the same order as erasure.
   await sql`
@@ -82,10 +83,12 @@ async function insertAllOrNone(
       where ${hasAllAccounts} and id = any(${buildIdArray(mediaIds)})
       returning id
     ),
-    audit as (${buildBatchInsert('audit_entries', auditEntries)}),
-    request as (
-      ${buildBatchInsert('requests', requests, { account_id: accountId })} returning id, submitted_at
+    request as (${database.insertInto('requests').values(requests)} returning id, submitted_at),
+    audit as (${database.insertInto('audit_entries').values(auditEntries)}),
+    notice as (
+      insert into notices (request_id, kind, created_at)
+      select id, 'submitted', submitted_at from request
     )
-    insert into notices (request_id, kind, created_at) select id, 'submitted', submitted_at from request
+    select assert_constraint(${ROWS_EXIST_CONSTRAINT}, ${hasAllAccounts} and ${hasAllUploads})
   `.execute(database);
 }

@@ -29,46 +29,54 @@ interface Draft {
   content: RequestContent;
 }
 
+type SubmissionCollaborators = Pick<Collaborators, 'database' | 'elections' | 'sealer'>;
+
 /** The request's id serves as the idempotency key, so a repeat needs no header. */
 export async function submitRequest(
-  { database, elections, sealer }: Pick<Collaborators, 'database' | 'elections' | 'sealer'>,
+  collaborators: SubmissionCollaborators,
   call: Call<ApplicantPrincipal>,
   submission: Submission,
 ): Promise<SubmissionResult | Refusal> {
-  const draft = parseDraft(submission, await elections.findElection(submission.electionId));
-  if (isRefusal(draft)) return draft;
-
-  const { accountId } = call.actor;
-  const draftKey = { accountId, requestId: draft.id, electionId: draft.election.id };
-  const currentElection = await elections.findCurrentElection();
-
-  // An insert that loses a race writes nothing, and the next attempt's facts say what happened.
   for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt += 1) {
-    const facts = await findSubmissionFacts(database, draftKey);
-    if (!facts) return refuse('unauthenticated');
-    if (facts.isIdTaken) {
-      const existing = await findOwnRequest(database, sealer, accountId, draft.id);
-      return existing ? answerRepeat(existing.request, draft) : refuse('not_found');
-    }
-
-    const refusal = checkConsent(facts, currentElection) ?? checkDraft(draft, facts, call.now);
-    if (refusal) return refusal;
-    const documents = matchDocuments(draft.content.mediaIds, facts.uploads);
-    if (isRefusal(documents)) return documents;
-
-    const request = createRequest(draft, documents, call);
-    if (await insertSubmission(database, sealer, call, request)) return toResult(request);
+    const result = await attemptSubmission(collaborators, call, submission);
+    if (result) return result;
   }
   return refuse('busy');
 }
 
-function parseDraft(
+/** Gives null if the insert lost a race. The next attempt's facts then say what happened. */
+async function attemptSubmission(
+  { database, elections, sealer }: SubmissionCollaborators,
+  call: Call<ApplicantPrincipal>,
   submission: Submission,
-  election: ManagedElection | undefined,
-): Draft | Refusal {
+): Promise<SubmissionResult | Refusal | null> {
+  const { accountId } = call.actor;
+  const { id: requestId, electionId } = submission;
+  const election = await elections.findElection(electionId);
   if (!election) {
     return refuse('invalid', { errors: [{ path: 'electionId', code: 'invalid_choice' }] });
   }
+  const currentElection = await elections.findCurrentElection();
+  const facts = await findSubmissionFacts(database, { accountId, requestId, electionId });
+  if (!facts) return refuse('unauthenticated');
+
+  const draft = parseDraft(submission, election);
+  if (isRefusal(draft)) return draft;
+  if (facts.isIdTaken) {
+    const existing = await findOwnRequest(database, sealer, accountId, requestId);
+    return existing ? answerRepeat(existing.request, draft) : refuse('not_found');
+  }
+
+  const refusal = checkConsent(facts, currentElection) ?? checkDraft(draft, facts, call.now);
+  if (refusal) return refusal;
+  const documents = matchDocuments(draft.content.mediaIds, facts.uploads);
+  if (isRefusal(documents)) return documents;
+
+  const request = createRequest(draft, documents, call);
+  return (await insertSubmission(database, sealer, call, request)) ? toResult(request) : null;
+}
+
+function parseDraft(submission: Submission, election: ManagedElection): Draft | Refusal {
   const { id, modality, documents } = submission;
   const mediaIds = Object.fromEntries(documents.map(({ kind, mediaId }) => [kind, mediaId]));
   const errors: ProblemError[] = documents

@@ -10,6 +10,7 @@ import { notices } from './009-notices';
 import { review } from './010-review';
 import { lists } from './011-lists';
 import { tallies } from './012-tallies';
+import { batchedWrites } from './013-batched-writes';
 
 /** Applied in order of name. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010-review': review,
   '011-lists': lists,
   '012-tallies': tallies,
+  '013-batched-writes': batchedWrites,
 };

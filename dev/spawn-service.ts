@@ -45,6 +45,13 @@ export function spawnService(
       .filter((line) => line.includes(`"msg":"${message}`))
       // The service's logger writes one such object a line.
       .map((line) => JSON.parse(line) as LogEntry);
+  const listWorkerPids = (): number[] => listLogEntries('Server listening').map(({ pid }) => pid);
+
+  // Each process buffers its own log lines, so a worker's can follow the primary's.
+  function hasStarted(): boolean {
+    const [entry] = listLogEntries('Service started');
+    return entry !== undefined && listWorkerPids().length >= Number(entry.processCount);
+  }
 
   return {
     child,
@@ -52,9 +59,9 @@ export function spawnService(
     errorLines,
     listLogEntries,
     exitCode: new Promise((resolve) => child.once('close', resolve)),
-    listWorkerPids: () => listLogEntries('Server listening').map(({ pid }) => pid),
+    listWorkerPids,
     async waitUntilStarted() {
-      await pWaitFor(() => hasExited() || listLogEntries('Service started').length > 0, {
+      await pWaitFor(() => hasExited() || hasStarted(), {
         timeout: START_TIMEOUT_MS,
       });
       if (hasExited()) throw new Error(`The service did not start: ${errorLines.join('\n')}`);

@@ -13,12 +13,19 @@ export function createLogger(level: LevelWithSilent, destination: DestinationStr
 const ATOMIC_WRITE_BYTES = 4096;
 /** Lines past this backlog are dropped, so that a stalled log collector cannot exhaust memory. */
 const MAX_BACKLOG_BYTES = 16 * 1024 * 1024;
+/** Lines are written together once they reach this size, or else at this interval. */
+const MIN_WRITE_BYTES = 3072;
+const FLUSH_INTERVAL_MS = 100;
 
 export function createStandardOutputLogger(level: LevelWithSilent): Logger {
-  return createLogger(
-    level,
-    pino.destination({ sync: false, maxWrite: ATOMIC_WRITE_BYTES, maxLength: MAX_BACKLOG_BYTES }),
-  );
+  const destination = pino.destination({
+    sync: false,
+    minLength: MIN_WRITE_BYTES,
+    periodicFlush: FLUSH_INTERVAL_MS,
+    maxWrite: ATOMIC_WRITE_BYTES,
+    maxLength: MAX_BACKLOG_BYTES,
+  });
+  return createLogger(level, destination);
 }
 
 /** Omits an error's other properties, where libraries put rows, recipients and payloads. */

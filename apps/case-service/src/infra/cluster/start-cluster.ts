@@ -19,8 +19,12 @@ const WORKER_ENVIRONMENT_DEFAULTS = {
   MALLOC_TRIM_THRESHOLD_: 16 * 1024 * 1024,
 };
 
-/** In a larger young generation, a call's objects die before V8 has to copy them. */
-const WORKER_V8_FLAGS = ['--max-semi-space-size=32'];
+const WORKER_V8_FLAGS = [
+  // In a larger young generation, a call's objects die before V8 has to copy them.
+  '--max-semi-space-size=32',
+  // File buffers count towards the heap's limit, and would force a full collection every few uploads.
+  '--heap-growing-percent=150',
+];
 
 interface ClusterOptions {
   /** A module that listens after `waitForListenMessage`, and exits after SIGTERM. */

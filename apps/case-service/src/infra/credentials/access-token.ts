@@ -14,10 +14,9 @@ export const ISSUER_PATH = '/auth';
  * The issuer resolves `sub` to `account_id`. Reading a token therefore needs no query, and the token
  * of an erased account can never come to name another.
  */
-const holderSchema = z.union([
-  z.object({ account_id: z.guid() }),
-  z.object({ staff_session_id: z.guid() }),
-]);
+const holderSchema = z.compile(
+  z.union([z.object({ account_id: z.guid() }), z.object({ staff_session_id: z.guid() })]),
+);
 type TokenHolder = z.infer<typeof holderSchema>;
 
 type AccessTokenClaims =

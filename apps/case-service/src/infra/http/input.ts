@@ -1,6 +1,6 @@
 import type { Endpoint, ProblemError } from '@voter/contract';
 import type { FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { refuse, type Refusal } from '../refusal';
 import { MAX_JSON_DEPTH } from './limits';
 
@@ -12,23 +12,34 @@ export interface Input {
   body: unknown;
 }
 
-/** Checks a request against its endpoint. A multipart body is left for the handler to read. */
-export function parseInput(endpoint: Endpoint, request: FastifyRequest): Input | Refusal {
-  const params = endpoint.params?.safeParse(request.params);
-  if (params?.error) return refuse('not_found');
-  if (request.mediaType === 'multipart/form-data' && !endpoint.consumes) {
-    return refuse('unsupported_media_type');
-  }
-  if (exceedsDepth(request.body, MAX_JSON_DEPTH)) {
-    return refuse('invalid', { errors: [{ path: '', code: 'too_deep', count: MAX_JSON_DEPTH }] });
-  }
+/** The parser checks a request against `endpoint`. A multipart body is left for the handler to read. */
+export function createInputParser(
+  endpoint: Endpoint,
+): (request: FastifyRequest) => Input | Refusal {
+  const paramsSchema = compileSchema(endpoint.params);
+  const querySchema = compileSchema(endpoint.query);
+  const bodySchema = endpoint.consumes ? undefined : compileSchema(endpoint.body);
 
-  const bodySchema = endpoint.consumes ? undefined : endpoint.body;
-  const query = endpoint.query?.safeParse(request.query, { reportInput: true });
-  const body = bodySchema?.safeParse(request.body ?? {}, { reportInput: true });
-  const error = query?.error ?? body?.error;
-  if (error) return refuseInvalidInput(error);
-  return { params: params?.data, query: query?.data, body: body?.data };
+  return (request) => {
+    const params = paramsSchema?.safeParse(request.params);
+    if (params?.error) return refuse('not_found');
+    if (request.mediaType === 'multipart/form-data' && !endpoint.consumes) {
+      return refuse('unsupported_media_type');
+    }
+    if (exceedsDepth(request.body, MAX_JSON_DEPTH)) {
+      return refuse('invalid', { errors: [{ path: '', code: 'too_deep', count: MAX_JSON_DEPTH }] });
+    }
+
+    const query = querySchema?.safeParse(request.query, { reportInput: true });
+    const body = bodySchema?.safeParse(request.body ?? {}, { reportInput: true });
+    const error = query?.error ?? body?.error;
+    if (error) return refuseInvalidInput(error);
+    return { params: params?.data, query: query?.data, body: body?.data };
+  };
+}
+
+function compileSchema(schema: z.ZodType | undefined): z.ZodType | undefined {
+  return schema && z.compile(schema);
 }
 
 export function refuseInvalidInput({ issues }: z.ZodError): Refusal {

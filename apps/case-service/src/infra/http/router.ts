@@ -11,7 +11,7 @@ import type { Clock } from '../clock';
 import { isRefusal, refuse, type Refusal } from '../refusal';
 import type { Sealer } from '../sealing/sealer';
 import { authorizeCaller, type Access, type AccessControl, type AccessPolicy } from './access';
-import { parseInput, type Input } from './input';
+import { createInputParser, type Input } from './input';
 import { rateLimits, type RateLimitName } from './limits';
 import { describeOperation } from './openapi';
 import {
@@ -99,25 +99,36 @@ export function createRouter(
     };
   }
 
-  function describeCall(name: EndpointName, request: FastifyRequest, input: Input): Call<unknown> {
-    const { principal, arrivedAt, headers } = request;
+  function hashIdempotencyKey(
+    name: EndpointName,
+    { principal, headers }: FastifyRequest,
+    input: Input,
+  ): Buffer | null {
     const header = headers['idempotency-key'];
     const { isIdentifiedByBody }: Endpoint = endpoints[name];
-    const isIdentifiable = Boolean(header) || isIdentifiedByBody;
-    const idempotencyKey =
-      isIdentifiable && principal
-        ? sealer.hash(
-            'idempotency',
-            JSON.stringify([getPrincipalId(principal), name, header, input]),
-          )
-        : null;
-    return { actor: principal, now: arrivedAt, idempotencyKey };
+    if (!principal || !(header || isIdentifiedByBody)) return null;
+    return sealer.hash(
+      'idempotency',
+      JSON.stringify([getPrincipalId(principal), name, header, input]),
+    );
+  }
+
+  function describeCall(name: EndpointName, request: FastifyRequest, input: Input): Call<unknown> {
+    return {
+      actor: request.principal,
+      now: request.arrivedAt,
+      // Computed on demand, because a submission is identified by its id and never reads it.
+      get idempotencyKey() {
+        return hashIdempotencyKey(name, request, input);
+      },
+    };
   }
 
   const add: Router['add'] = (name, policy, handler) => {
     const endpoint: Endpoint = endpoints[name];
     const [method = '', url = ''] = name.split(' ');
     const checkRequest = createGuard(policy);
+    const parseInput = createInputParser(endpoint);
     policies.set(name, policy);
 
     http.route({
@@ -129,7 +140,7 @@ export function createRouter(
         return refusal ? sendProblem(reply, refusal) : undefined;
       },
       async handler(request, reply) {
-        const input = parseInput(endpoint, request);
+        const input = parseInput(request);
         if (isRefusal(input)) return sendProblem(reply, input);
 
         const call = describeCall(name, request, input);

@@ -21,6 +21,10 @@ export function createSecurityHeadersHook(
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { ...DENY_ALL, ...directives } },
     xFrameOptions: { action: 'deny' },
+    // Only Internet Explorer, Flash and XSS filters that browsers have removed read these.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   return (request, reply, done) => {
     reply.raw.setHeader('cache-control', 'no-store');

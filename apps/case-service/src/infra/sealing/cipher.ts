@@ -5,10 +5,14 @@ export const KEY_BYTES = 32;
 const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+/** A call to the random generator costs about as much as encrypting a small value. */
+const NONCES_PER_REFILL = 256;
+
+let unusedRandomBytes = Buffer.alloc(0);
 
 /** Gives the nonce, the ciphertext and the tag, for the caller to concatenate once. */
 export function encrypt(key: CipherKey, associatedData: string, plaintext: Uint8Array): Buffer[] {
-  const nonce = randomBytes(NONCE_BYTES);
+  const nonce = takeNonce();
   const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(associatedData));
   return [nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
 }
@@ -23,4 +27,13 @@ export function decrypt(key: CipherKey, associatedData: string, encrypted: Buffe
   // In GCM, `final` verifies the tag and gives no more bytes.
   decipher.final();
   return plaintext;
+}
+
+function takeNonce(): Buffer {
+  if (unusedRandomBytes.length === 0) {
+    unusedRandomBytes = randomBytes(NONCE_BYTES * NONCES_PER_REFILL);
+  }
+  const nonce = unusedRandomBytes.subarray(0, NONCE_BYTES);
+  unusedRandomBytes = unusedRandomBytes.subarray(NONCE_BYTES);
+  return nonce;
 }

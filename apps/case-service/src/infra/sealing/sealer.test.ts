@@ -18,7 +18,8 @@ test('any bytes open as they were sealed', async () => {
 });
 
 test('equal values seal differently', () => {
-  expect(sealer.sealJson('row:1', 'Belén')).not.toEqual(sealer.sealJson('row:1', 'Belén'));
+  const sealed = Array.from({ length: 1000 }, () => sealer.sealJson('row:1', 'Belén'));
+  expect(new Set(sealed.map((bytes) => bytes.toString('hex'))).size).toBe(1000);
 });
 
 test('a value does not open under another context', async () => {

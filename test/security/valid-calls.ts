@@ -150,6 +150,7 @@ export const validCalls = {
     params: { queue: 'new' },
     query: { cursor: `1_${randomUUID()}` },
   })),
+  'POST /review/reservation': defineAdminCall(() => ({ body: { queue: 'new' } })),
   'POST /review/next-case': defineAdminCall(() => ({ body: { queue: 'new' } })),
   'POST /review/search': defineAdminCall(({ election }) => ({
     body: {

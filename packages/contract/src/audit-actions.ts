@@ -4,6 +4,7 @@ export const auditActions = [
   'request_answered',
   'request_cancelled',
   'case_read',
+  'case_reserved',
   'case_claimed',
   'case_released',
   'case_observed',

@@ -11,7 +11,7 @@ import {
   typedTextSchema,
 } from './primitives';
 import { claimableQueueNames, queueNames } from './queue-names';
-import { requestSchema } from './request';
+import { documentSchema, requestSchema } from './request';
 
 const caseSummarySchema = requestSchema
   .pick({ id: true, folio: true, modality: true, status: true, submittedAt: true, updatedAt: true })
@@ -26,6 +26,8 @@ export type CaseSummary = z.infer<typeof caseSummarySchema>;
 const casePageSchema = createPageSchema(caseSummarySchema);
 export type CasePage = z.infer<typeof casePageSchema>;
 
+const queueChoiceSchema = z.object({ queue: z.enum(claimableQueueNames).optional() });
+
 export const queueEndpoints = {
   'GET /review/queues': {
     summary: 'Count the cases in each queue',
@@ -38,9 +40,14 @@ export const queueEndpoints = {
     response: casePageSchema,
   },
   'POST /review/next-case': {
-    summary: 'Claim the oldest unclaimed case; answered ones go first unless a queue is named',
-    body: z.object({ queue: z.enum(claimableQueueNames).optional() }),
+    summary: "Claim the caller's reserved case, or else the oldest, answered ones first",
+    body: queueChoiceSchema,
     response: z.object({ case: caseSchema.nullable() }),
+  },
+  'POST /review/reservation': {
+    summary: "Reserve the caller's next case, and give its documents for loading in advance",
+    body: queueChoiceSchema,
+    response: z.object({ documents: z.array(documentSchema) }),
   },
   // A POST keeps names and codes out of URLs and logs.
   'POST /review/search': {

@@ -65,6 +65,7 @@ export const audit = {
     request_answered: 'Answered the observations',
     request_cancelled: 'Cancelled the request',
     case_read: 'Read the case',
+    case_reserved: 'Loaded the documents in advance',
     case_claimed: 'Claimed the case',
     case_released: 'Released the case',
     case_observed: 'Raised observations',

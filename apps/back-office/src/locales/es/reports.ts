@@ -65,6 +65,7 @@ export const audit = {
     request_answered: 'Respondió las observaciones',
     request_cancelled: 'Canceló la solicitud',
     case_read: 'Consultó el caso',
+    case_reserved: 'Cargó los documentos por adelantado',
     case_claimed: 'Tomó el caso',
     case_released: 'Liberó el caso',
     case_observed: 'Hizo observaciones',

@@ -3,6 +3,7 @@ import type { Router } from '../../infra/http/router';
 import { claimNextCase } from './claim-next-case';
 import { countQueues } from './count-queues';
 import { readQueue } from './read-queue';
+import { reserveNextCase } from './reserve-next-case';
 import { searchCases } from './search-cases';
 
 export function addQueueRoutes(router: Router, collaborators: Collaborators): void {
@@ -20,6 +21,12 @@ export function addQueueRoutes(router: Router, collaborators: Collaborators): vo
     'POST /review/next-case',
     { access: 'reviewer', rateLimit: 'staff' },
     ({ call, body }) => claimNextCase(collaborators, call, body),
+  );
+
+  router.add(
+    'POST /review/reservation',
+    { access: 'reviewer', rateLimit: 'staff' },
+    ({ call, body }) => reserveNextCase(collaborators, call, body),
   );
 
   router.add('POST /review/search', { access: 'reviewer', rateLimit: 'staff' }, ({ call, body }) =>

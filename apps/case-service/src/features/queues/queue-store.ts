@@ -7,6 +7,7 @@ import { openRequest } from '../requests/request-row';
 import { selectRequests } from '../requests/request-store';
 import type { StoredRequest } from '../requests/stored-request';
 import type { PageQuery } from './cursor';
+import { buildReservationCondition, type ReservationFilter } from './reservation-store';
 
 interface QueueQuery {
   queue: QueueName;
@@ -45,12 +46,14 @@ export async function listQueuedRequests(
 }
 
 /** Skips rows that other transactions hold, so simultaneous reviewers get different cases. */
-export async function lockNextRequest(
+export async function lockOldestRequest(
   transaction: Database,
   sealer: Sealer,
   queueQuery: QueueQuery,
+  reservationFilter: ReservationFilter,
 ): Promise<StoredRequest | null> {
   const row = await selectQueue(transaction, queueQuery)
+    .where(buildReservationCondition(reservationFilter, queueQuery))
     .limit(sql.lit(1))
     .forUpdate()
     .skipLocked()

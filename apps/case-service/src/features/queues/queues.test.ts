@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@voter/rules';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createClaimedCase } from '../../../../../test/support/cases';
 import { copyRequest } from '../../../../../test/support/copy-request';
 import { startTestService } from '../../../../../test/support/service';
@@ -139,3 +139,58 @@ test(
     expect(acceptedIds.sort()).toEqual(queuedIds.sort());
   },
 );
+
+describe('a reserved case', () => {
+  async function reserveNext(staff) {
+    const { body } = await staff.call('POST /review/reservation', { body: {} });
+    return body.documents[0]?.requestId;
+  }
+
+  test('goes to its reviewer, even after an older one is free', async () => {
+    await fillQueue(2);
+    const otherReviewer = await service.createStaff();
+    const { id } = await claimNext(otherReviewer);
+    await reserveNext(reviewer);
+    await otherReviewer.call('POST /review/requests/:id/release', { params: { id }, body: {} });
+
+    expect((await claimNext(reviewer)).id).toBe(queuedIds[1]);
+  });
+
+  test('is skipped by other reviewers', async () => {
+    await fillQueue(2);
+    await reserveNext(reviewer);
+
+    expect((await claimNext(await service.createStaff())).id).toBe(queuedIds[1]);
+  });
+
+  test('goes to another reviewer who has no other', async () => {
+    await reserveNext(reviewer);
+
+    expect((await claimNext(await service.createStaff())).id).toBe(queuedIds[0]);
+  });
+
+  test('is no longer skipped after five minutes', async () => {
+    await fillQueue(2);
+    await reserveNext(reviewer);
+    service.clock.moveTo(new Date(Date.now() + 6 * MINUTE_MS));
+
+    expect((await claimNext(await service.createStaff())).id).toBe(queuedIds[0]);
+  });
+
+  test('stays submitted and in its queue', async () => {
+    const id = await reserveNext(reviewer);
+
+    const { body } = await reviewer.call('GET /review/queues/:queue', { params: { queue: 'new' } });
+
+    expect(body.items).toMatchObject([{ id, status: 'submitted', holderName: null }]);
+  });
+
+  test('has an audit entry', async () => {
+    const requestId = await reserveNext(reviewer);
+    const supervisor = await service.createStaff('supervisor');
+
+    const { body } = await supervisor.call('GET /review/audit', { query: { requestId } });
+
+    expect(body.items[0]).toMatchObject({ action: 'case_reserved', actorId: reviewer.staffId });
+  });
+});

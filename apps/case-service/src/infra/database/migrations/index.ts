@@ -11,6 +11,7 @@ import { review } from './010-review';
 import { lists } from './011-lists';
 import { tallies } from './012-tallies';
 import { batchedWrites } from './013-batched-writes';
+import { reservations } from './014-reservations';
 
 /** Applied in order of name. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '011-lists': lists,
   '012-tallies': tallies,
   '013-batched-writes': batchedWrites,
+  '014-reservations': reservations,
 };

@@ -9,6 +9,11 @@ export interface ReviewTables {
     created_at: Date;
     sealed_text: Buffer;
   };
+  case_reservations: {
+    staff_id: string;
+    request_id: string;
+    expires_at: Date;
+  };
   list_exports: {
     election_id: string;
     modality: Modality;

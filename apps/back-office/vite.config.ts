@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
+import pdfjsPackage from 'pdfjs-dist/package.json' with { type: 'json' };
 import { defineConfig, normalizePath } from 'vite';
 import { viteStaticCopy } from 'vite-plugin-static-copy';
 
@@ -19,7 +20,8 @@ export default defineConfig({
       silent: true,
       targets: ['cmaps', 'iccs', 'standard_fonts', 'wasm'].map((name) => ({
         src: `${pdfjsDirectory}/${name}`,
-        dest: 'pdfjs',
+        // The version in the path lets browsers cache them like the hashed assets.
+        dest: `assets/pdfjs-${pdfjsPackage.version}`,
       })),
     }),
   ],

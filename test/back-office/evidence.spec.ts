@@ -6,7 +6,7 @@ import {
   createSubmittedCase,
 } from './support/cases';
 import { expect, test } from './support/fixtures';
-import { claimNextCase, getButton } from './support/pages';
+import { acceptCase, claimNextCase, getButton } from './support/pages';
 import { createFaxPdf, createScriptedPdf } from './support/pdf-files';
 import { signInAs } from './support/sign-in';
 
@@ -60,6 +60,34 @@ test('a duplicate voter links to the other case', async ({ page, stack }) => {
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(other.card.fullName);
 });
 
+test('a long list of other cases is collapsed until it is opened', async ({ page, stack }) => {
+  const proof = await createPdf();
+  for (let count = 0; count < 4; count++) await createCaseWithAddressProof(stack, proof);
+  await claimNextCase(page);
+  const checks = page.getByRole('region', { name: 'Automatic checks' });
+  await expect(checks.getByRole('link')).toHaveCount(0);
+
+  await checks.getByText('3 other cases').click();
+
+  await expect(checks.getByRole('link')).toHaveCount(3);
+});
+
+test("the next case's files are downloaded before the decision", async ({ page, stack }) => {
+  await createSubmittedCase(stack);
+  const { request: next } = await createSubmittedCase(stack);
+  const downloads = next.documents.map(({ mediaId }) =>
+    page.waitForEvent('requestfinished', (request) => request.url().includes(mediaId)),
+  );
+  await claimNextCase(page);
+  await Promise.all(downloads);
+  await page.route('**/media/**', (route) => route.abort());
+
+  await acceptCase(page);
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(next.card.fullName);
+  await expect(page.getByRole('figure').getByRole('img')).toHaveCount(4);
+});
+
 test('the plus key enlarges the document', async ({ page, stack }) => {
   await createSubmittedCase(stack);
   await claimNextCase(page);
@@ -86,14 +114,14 @@ test('rotating turns a landscape document upright, inside its pane', async ({ pa
 test('a long PDF draws only the pages in view', async ({ page, stack }) => {
   await createCaseWithAddressProof(stack, await createPdf({ pageCount: 100 }));
   await claimNextCase(page);
-  const firstPage = page.getByRole('img', { name: 'Page 1 of 100' });
+  const secondPage = page.getByRole('img', { name: 'Page 2 of 100' });
   const lastPage = page.getByRole('img', { name: 'Page 100 of 100' });
-  await expect(firstPage.locator('canvas')).toBeVisible();
+  await expect(secondPage.locator('canvas')).toBeVisible();
 
   await lastPage.scrollIntoViewIfNeeded();
 
   await expect(lastPage.locator('canvas')).toBeVisible();
-  await expect(firstPage.locator('canvas')).toHaveCount(0);
+  await expect(secondPage.locator('canvas')).toHaveCount(0);
 });
 
 test('a fax-compressed scan is drawn', async ({ page, stack }) => {

@@ -1,5 +1,5 @@
-import { succeed } from '@voter/client';
 import type { Case, ManagedElection } from '@voter/contract';
+import { useEffect, useState } from 'react';
 import { callService } from './api';
 import { useSessionMemory } from './staff-context';
 import { useFreshResult, useQuery, type Query } from './use-query';
@@ -10,10 +10,11 @@ export function useElections(): Query<ManagedElection[]> {
 
 /** `id` must not change while mounted. */
 export function useCase(id: string): Query<Case> {
-  const memory = useSessionMemory();
-  return useFreshResult(async () => {
-    const preloadedCase = memory.takePreloadedCase(id);
-    if (preloadedCase) return succeed(preloadedCase);
-    return callService('GET /review/requests/:id', { params: { id } });
-  });
+  const { preloadedCases } = useSessionMemory();
+  const [preloadedCase] = useState(() => preloadedCases.get(id));
+  useEffect(() => void preloadedCases.delete(id), [preloadedCases, id]);
+  return useFreshResult(
+    () => callService('GET /review/requests/:id', { params: { id } }),
+    preloadedCase,
+  );
 }

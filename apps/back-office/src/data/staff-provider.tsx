@@ -1,6 +1,6 @@
 import { FailureError, isTransient } from '@voter/client';
 import type { StaffMember } from '@voter/contract';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { SWRConfig } from 'swr';
 import { createSessionMemory } from './session-memory';
 import { StaffContext } from './staff-context';
@@ -23,6 +23,7 @@ interface StaffProviderProps {
 /** Owns everything that one member of staff loaded or typed; unmounting discards it. */
 export function StaffProvider({ staff, children }: StaffProviderProps): ReactNode {
   const [memory] = useState(createSessionMemory);
+  useEffect(() => () => memory.filePreloader.preloadFiles([]), [memory]);
   const scope = useMemo(() => ({ staff, memory }), [staff, memory]);
   return (
     <StaffContext value={scope}>

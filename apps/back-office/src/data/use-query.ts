@@ -56,8 +56,17 @@ export function usePolledQuery<Name extends EndpointName>(
   });
 }
 
-/** Never shows what an earlier mount loaded: for data that the person is about to act on. */
-export function useFreshResult<Data>(fetchResult: () => Promise<Result<Data>>): Query<Data> {
+/**
+ * Never shows what an earlier mount loaded: for data that the person is about to act on.
+ * `initialData` takes the place of the first fetch.
+ */
+export function useFreshResult<Data>(
+  fetchResult: () => Promise<Result<Data>>,
+  initialData?: Data,
+): Query<Data> {
   const [mountId] = useState(() => crypto.randomUUID());
-  return useCachedResult([mountId], fetchResult);
+  return useCachedResult([mountId], fetchResult, {
+    fallbackData: initialData,
+    revalidateOnMount: initialData === undefined,
+  });
 }

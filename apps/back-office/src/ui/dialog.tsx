@@ -45,6 +45,8 @@ export function Dialog(props: DialogProps): ReactNode {
       size={width}
       yOffset={16}
       withinPortal={false}
+      // The body never scrolls, and locking it would restyle the whole page.
+      lockScroll={false}
       closeOnClickOutside={false}
       closeOnEscape={!mutation?.isPending}
       transitionProps={{ duration: 0 }}

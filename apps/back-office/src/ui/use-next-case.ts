@@ -1,3 +1,4 @@
+import { claimableQueueNames } from '@voter/contract';
 import { isOneOf } from '@voter/rules';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -5,19 +6,21 @@ import { callService } from '../data/api';
 import { useSessionMemory } from '../data/staff-context';
 import { notifyFailure, notifyInfo } from './notify';
 
-const claimableQueues = ['new', 'answered'] as const;
+interface NextCase {
+  /** Claims and opens the next case, and resolves to whether there was one. */
+  openNextCase: () => Promise<boolean>;
+  /** Reserves the next case and loads its files. A failure only makes it slower to open. */
+  preloadNextCase: () => Promise<void>;
+}
 
-/**
- * Gives a function that claims and opens the next case, and resolves to whether there was one.
- * Unless `queueName` is a queue of unclaimed cases, the service chooses the queue.
- */
-export function useNextCase(queueName: string | null): () => Promise<boolean> {
+/** Unless `queueName` is a queue of unclaimed cases, the service chooses the queue. */
+export function useNextCase(queueName: string | null): NextCase {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const memory = useSessionMemory();
-  const queue = isOneOf(claimableQueues, queueName) ? queueName : undefined;
+  const { preloadedCases, filePreloader } = useSessionMemory();
+  const queue = isOneOf(claimableQueueNames, queueName) ? queueName : undefined;
 
-  return async () => {
+  async function openNextCase(): Promise<boolean> {
     const result = await callService('POST /review/next-case', { body: { queue } });
     if (!result.ok) {
       notifyFailure(result.failure);
@@ -28,8 +31,20 @@ export function useNextCase(queueName: string | null): () => Promise<boolean> {
       notifyInfo(t('queues.drained'));
       return false;
     }
-    memory.preloadCase(nextCase);
-    await navigate({ pathname: `/cases/${nextCase.id}`, search: queue && `?queue=${queue}` });
+    preloadedCases.set(nextCase.id, nextCase);
+    filePreloader.preloadFiles(nextCase.documents);
+    // As a transition, the render would be interleaved with frames of the page that is leaving.
+    await navigate(
+      { pathname: `/cases/${nextCase.id}`, search: queue && `?queue=${queue}` },
+      { flushSync: true },
+    );
     return true;
-  };
+  }
+
+  async function preloadNextCase(): Promise<void> {
+    const result = await callService('POST /review/reservation', { body: { queue }, retry: false });
+    if (result.ok) filePreloader.preloadFiles(result.value.documents);
+  }
+
+  return { openNextCase, preloadNextCase };
 }

@@ -1,7 +1,9 @@
+import type { ManagedElection } from '@voter/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useParams } from 'react-router';
 import { useCase, useElections } from '../../data/queries';
+import type { Query } from '../../data/use-query';
 import { FailureBand } from '../../ui/failure-band';
 import { Loading } from '../../ui/loading';
 import { Page } from '../../ui/page';
@@ -9,14 +11,19 @@ import { CaseWorkspace } from './case-workspace';
 
 export function CasePage(): ReactNode {
   const { caseId = '' } = useParams();
+  const electionsQuery = useElections();
   // The key resets the viewer and the dialogs between cases.
-  return <CaseLoader key={useLocation().key} caseId={caseId} />;
+  return <CaseLoader key={useLocation().key} caseId={caseId} electionsQuery={electionsQuery} />;
 }
 
-function CaseLoader({ caseId }: { caseId: string }): ReactNode {
+interface CaseLoaderProps {
+  caseId: string;
+  electionsQuery: Query<ManagedElection[]>;
+}
+
+function CaseLoader({ caseId, electionsQuery }: CaseLoaderProps): ReactNode {
   const { t } = useTranslation();
   const caseQuery = useCase(caseId);
-  const electionsQuery = useElections();
   const request = caseQuery.data;
 
   if (request && electionsQuery.data) {

@@ -12,7 +12,8 @@ import { HelplinePanel } from './panels/helpline-panel';
 import { HistoryPanel } from './panels/history-panel';
 import { NotesPanel } from './panels/notes-panel';
 import { ReviewPanel } from './panels/review-panel';
-import { useClaimRenewal } from './use-claim-renewal';
+import { isHeldByCaller, useClaimRenewal } from './use-claim-renewal';
+import { useNextCasePreload } from './use-next-case-preload';
 
 export function CaseWorkspace(openCase: OpenCase): ReactNode {
   const { request } = openCase;
@@ -20,6 +21,7 @@ export function CaseWorkspace(openCase: OpenCase): ReactNode {
   const evidence = useEvidence(request);
   usePageTitle(request.folio);
   useClaimRenewal(openCase);
+  useNextCasePreload(isHeldByCaller(request) && evidence.documentsState === 'ready');
 
   const panels = [
     { name: 'review', content: <ReviewPanel onShow={evidence.showTarget} /> },

@@ -7,7 +7,7 @@ import { useNextCase } from '../../ui/use-next-case';
 /** With `queue`, it and the decisions that follow take cases from that queue only. */
 export function NextCaseButton({ queue }: { queue?: QueueName }): ReactNode {
   const { t } = useTranslation();
-  const openNextCase = useNextCase(queue ?? null);
+  const { openNextCase } = useNextCase(queue ?? null);
   const [isPending, setPending] = useState(false);
 
   async function handleClick(): Promise<void> {

@@ -51,6 +51,7 @@ export const checks = {
   read: 'Read from the card',
   readUnsure: 'Read, but unsure',
   otherRequest: 'Other case:',
+  otherRequestCount: '{{total}} other cases',
   sharesAddress: 'They share an address, so they may be relatives.',
   codes: {
     duplicate_voter: 'appears in another active request',

@@ -56,6 +56,7 @@ export const checks = {
   read: 'Leído de la credencial',
   readUnsure: 'Leído, con dudas',
   otherRequest: 'Otro caso:',
+  otherRequestCount: 'Otros {{total}} casos',
   sharesAddress: 'Tienen el mismo domicilio: pueden ser familiares.',
   codes: {
     duplicate_voter: 'aparece en otra solicitud activa',

@@ -6,6 +6,7 @@ import { callService } from '../../../data/api';
 import { useLocale } from '../../../locales/use-locale';
 import { Band } from '../../../ui/band';
 import { useOpenCase, useTargetLabel } from '../case-context';
+import { groupChecks } from '../group-checks';
 import { ActionDialog, type ActionControls } from './action-dialog';
 
 export function AcceptDialog({
@@ -31,8 +32,8 @@ export function AcceptDialog({
       </div>
       {checks.length > 0 && (
         <Band tone="warning" title={t('decisions.accept.failedChecks')}>
-          {checks.map(({ code, target }, index) => (
-            <Text key={index}>
+          {groupChecks(checks).map(({ key, code, target }) => (
+            <Text key={key}>
               {getTargetLabel(target)}: {t(`checks.codes.${code}`)}
             </Text>
           ))}

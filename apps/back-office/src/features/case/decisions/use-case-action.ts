@@ -17,7 +17,7 @@ export function useCaseAction(): PerformAction {
   const { request, query } = useOpenCase();
   const [searchParams] = useSearchParams();
   const navigate = useNavigate();
-  const openNextCase = useNextCase(searchParams.get('queue'));
+  const { openNextCase } = useNextCase(searchParams.get('queue'));
   // A background refresh leaves this alone, so a change that the reviewer may have missed conflicts.
   const [reviewedVersion, setReviewedVersion] = useState(request.version);
   const isMounted = useRef(false);

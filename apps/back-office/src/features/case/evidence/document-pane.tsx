@@ -87,6 +87,7 @@ export function DocumentPane(props: DocumentPaneProps): ReactNode {
             <PdfPage
               key={page.pageNumber}
               page={page}
+              preview={page.pageNumber === 1 ? file.firstPagePreview : undefined}
               label={t('evidence.page', { number: page.pageNumber, total: file.pages.length })}
               isLabelVisible={file.pages.length > 1}
               zoom={zoom}

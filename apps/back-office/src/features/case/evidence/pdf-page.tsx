@@ -1,45 +1,40 @@
 import { Text } from '@mantine/core';
 import { useElementSize, useInViewport, useMergedRef } from '@mantine/hooks';
 import { RenderingCancelledException, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { drawPdfPage } from '../../../data/draw-pdf-page';
 import { Sheet, type SheetTransform } from './sheet';
-
-const MAX_CANVAS_SIDE_PIXELS = 4096;
 
 interface PdfPageProps extends SheetTransform {
   page: PDFPageProxy;
+  /** Shown until the page needs more pixels than this has. */
+  preview?: HTMLCanvasElement;
   label: string;
   isLabelVisible: boolean;
   onError: () => void;
 }
 
-/** Draws pixels only: a PDF's scripts, links and forms never reach the DOM. */
 export function PdfPage(props: PdfPageProps): ReactNode {
-  const { page, label, isLabelVisible, zoom, rotation, onError } = props;
+  const { page, preview, label, isLabelVisible, zoom, rotation, onError } = props;
   const hostRef = useRef<HTMLDivElement>(null);
   const { ref: sizeRef, width: displayWidth } = useElementSize<HTMLDivElement>();
   const { ref: visibilityRef, inViewport } = useInViewport<HTMLDivElement>();
   const mergedRef = useMergedRef(hostRef, sizeRef, visibilityRef);
   const reportError = useEffectEvent(onError);
   const { width, height } = page.getViewport({ scale: 1 });
+  // Only pages in view are drawn, so memory does not grow with the page count.
+  const requiredWidth = inViewport ? displayWidth * Math.max(2, devicePixelRatio) : 0;
+  const drawingWidth = requiredWidth > (preview?.width ?? 0) ? requiredWidth : null;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const host = hostRef.current;
-    // Only pages in view hold a canvas, so memory does not grow with the page count.
-    if (!inViewport || displayWidth === 0) {
-      host?.replaceChildren();
+    if (!drawingWidth || !host?.hasChildNodes())
+      host?.replaceChildren(...(preview ? [preview] : []));
+    if (!drawingWidth) {
       page.cleanup();
       return;
     }
-    const scale = Math.min(
-      (displayWidth * Math.max(2, devicePixelRatio)) / width,
-      MAX_CANVAS_SIDE_PIXELS / Math.max(width, height),
-    );
-    const viewport = page.getViewport({ scale });
-    const canvas = document.createElement('canvas');
-    canvas.width = viewport.width;
-    canvas.height = viewport.height;
-    const task = page.render({ canvas, viewport });
+    const { canvas, task } = drawPdfPage(page, drawingWidth);
     task.promise.then(
       () => host?.replaceChildren(canvas),
       (error: unknown) => {
@@ -47,7 +42,7 @@ export function PdfPage(props: PdfPageProps): ReactNode {
       },
     );
     return () => task.cancel();
-  }, [page, width, height, displayWidth, inViewport]);
+  }, [page, preview, drawingWidth]);
 
   return (
     <>

@@ -2,8 +2,8 @@ import { isTransient, unwrapResult } from '@voter/client';
 import type { RequestDocument } from '@voter/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { callService, downloadSignedUrl } from '../../../data/api';
+import { decodeFile, type DocumentFile } from '../../../data/document-file';
 import { useSessionMemory } from '../../../data/staff-context';
-import { decodeFile, type DocumentFile } from './document-file';
 import type { LoadState } from './use-evidence';
 
 interface FileLoad {
@@ -19,13 +19,16 @@ interface DocumentFileLoad extends FileLoad {
 
 /** Loads the file once for each `mediaId`, although its signed URL changes with every response. */
 export function useDocumentFile(document: RequestDocument): DocumentFileLoad {
-  const memory = useSessionMemory();
+  const { filePreloader } = useSessionMemory();
   const [load, setLoad] = useState<FileLoad>({ state: 'loading' });
   const [attempt, setAttempt] = useState(0);
 
   const loadFile = useEffectEvent(async (signal: AbortSignal) => {
-    const { url, mime } = document;
-    let result = await (memory.takePreloadedFile(url) ?? downloadSignedUrl(url, signal));
+    const { mediaId, url, mime } = document;
+    const preloadedFile = await filePreloader.takeFile(mediaId);
+    if (preloadedFile) return preloadedFile;
+
+    let result = await downloadSignedUrl(url, signal);
     const mayHaveExpired = !result.ok && !signal.aborted && !isTransient(result.failure.code);
     if (mayHaveExpired) result = await downloadSignedUrl(await fetchFreshUrl(document), signal);
     return decodeFile(unwrapResult(result).bytes, mime);

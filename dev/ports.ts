@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -36,6 +37,14 @@ export async function reservePort(
   // A listening TCP server always reports an AddressInfo.
   const { port } = placeholder.address() as AddressInfo;
   return { port, release: () => once(placeholder.close(), 'close') };
+}
+
+/** Stays below the ephemeral ports, one of which another socket could get while a process starts. */
+export async function findUnusedPort(): Promise<number> {
+  const reservation = await reservePort(randomInt(10_000, 32_000)).catch(() => null);
+  if (!reservation) return findUnusedPort();
+  await reservation.release();
+  return reservation.port;
 }
 
 export async function waitUntilListening(port: number): Promise<void> {

@@ -1,7 +1,5 @@
-import { randomInt } from 'node:crypto';
 import { pathToFileURL } from 'node:url';
 import type { SecretKey } from '../apps/case-service/src/infra/sealing/keyring';
-import { reservePort } from './ports';
 
 interface Deployment {
   url: string;
@@ -33,12 +31,4 @@ export function getRequiredSettings({
     MAIL_FROM: 'registro@example.org',
     MEDIA_URL: pathToFileURL(mediaDirectory).href,
   };
-}
-
-/** Stays below the ephemeral ports, one of which another socket could get while a process starts. */
-export async function findUnusedPort(): Promise<number> {
-  const reservation = await reservePort(randomInt(10_000, 32_000)).catch(() => null);
-  if (!reservation) return findUnusedPort();
-  await reservation.release();
-  return reservation.port;
 }

@@ -1,15 +1,12 @@
 // Draws the images in apps/applicant/assets. Run it with `npx tsx scripts/draw-app-icons.ts`.
 import { fileURLToPath } from 'node:url';
-import { darkPalette, lightPalette } from '@voter/palette';
+import { BALLOT_CHECK_PATH, BALLOT_OUTLINE_PATH, darkPalette, lightPalette } from '@voter/palette';
 import sharp from 'sharp';
 
 const ACCENT = lightPalette.accent;
 const WHITE = lightPalette.onAccent;
 
-/** A ballot going into a box, on a grid of 24 units. */
 const GRID_UNITS = 24;
-const OUTLINE_PATH = 'M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14';
-const CHECK_PATH = 'M9.5 8.5l2 2l3-4';
 
 interface IconDesign {
   sidePixels: number;
@@ -41,8 +38,8 @@ function drawIcon({ sidePixels, coverage, ink, check = ink }: IconDesign): strin
   const strokeWidth = sidePixels < 100 ? 2 : 1.3;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${sidePixels}" height="${sidePixels}"
       viewBox="${origin} ${origin} ${side} ${side}" fill="none" stroke-width="${strokeWidth}">
-    <path d="${OUTLINE_PATH}" stroke="${ink}" />
-    <path d="${CHECK_PATH}" stroke="${check}" />
+    <path d="${BALLOT_OUTLINE_PATH}" stroke="${ink}" />
+    <path d="${BALLOT_CHECK_PATH}" stroke="${check}" />
   </svg>`;
 }
 

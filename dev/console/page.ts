@@ -1,3 +1,4 @@
+import { BALLOT_MARK_PATH } from '@voter/palette';
 import { wording } from '@voter/rules';
 import { html, type Html } from '../../apps/case-service/src/infra/html/html';
 import type { StandInService } from '../stand-in-service';
@@ -20,10 +21,7 @@ export function renderConsolePage({ url, collaborators, mail, push, clock }: Sta
         <header>
           <p>
             <svg width="28" viewBox="0 0 24 24" fill="none" stroke-width="2" aria-hidden="true">
-              <path
-                d="M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14M9.5 8.5l2 2l3-4"
-                stroke="var(--accent)"
-              />
+              <path d="${BALLOT_MARK_PATH}" stroke="var(--accent)" />
             </svg>
             ${wording.en.productName}
           </p>

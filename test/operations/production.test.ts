@@ -8,7 +8,8 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createThrowawayDatabase } from '../../dev/database';
 import { startMailCatcher } from '../../dev/stand-ins/mail-catcher';
-import { findUnusedPort, getRequiredSettings } from '../../dev/production-settings';
+import { findUnusedPort } from '../../dev/ports';
+import { getRequiredSettings } from '../../dev/production-settings';
 import { spawnService } from '../../dev/spawn-service';
 import { POLL_OPTIONS } from '../support/service-process';
 

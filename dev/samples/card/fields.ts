@@ -1,3 +1,4 @@
+import { VOTING_AGE } from '@voter/rules';
 import type { SamplePerson } from '../person';
 import type { Random } from '../random';
 import { generateResidence } from '../residences';
@@ -9,7 +10,6 @@ export interface PrintedField {
 }
 
 const VALIDITY_YEAR_COUNT = 10;
-const VOTING_AGE = 18;
 const FIRST_REGISTRATION_YEAR = 1991;
 
 const LABELS = {

@@ -13,7 +13,7 @@ export interface DownloadedFile {
 export async function readJson<Value>(response: HttpResponse): Promise<Result<Value>> {
   if (!response.ok) return readFailure(response);
   const value: unknown = response.status === 204 ? undefined : JSON.parse(await response.text());
-  // The service serializes each response through the contract, so clients ship no schema.
+  // The contract types the service's responses, so clients ship no schema.
   return succeed(value as Value);
 }
 

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { runDuringDatabaseOutage } from '../../support/database-faults';
 import { startFaultProxy } from '../../support/fault-proxy';
-import { findUnusedPort } from '../../../dev/production-settings';
+import { findUnusedPort } from '../../../dev/ports';
 import { useTestService } from '../../support/service';
 import { POLL_OPTIONS, useServiceProcesses } from '../../support/service-process';
 

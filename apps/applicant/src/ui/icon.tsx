@@ -1,3 +1,4 @@
+import { BALLOT_MARK_PATH } from '@voter/palette';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -9,7 +10,7 @@ const sheet = 'M5 2.5h9l5 5v14H5zM14 2.5v5h5';
 /** Outlines on a 24 × 24 grid. */
 const iconPaths = {
   back: 'M15 5l-7 7l7 7',
-  ballot: 'M7 13H3v8.5h18V13h-4M5.5 16.5h13M7 16.5v-14h10v14M9.5 8.5l2 2l3-4',
+  ballot: BALLOT_MARK_PATH,
   bell: 'M4 17.5h16l-2-3V9a6 6 0 0 0-12 0v5.5zM10 21h4',
   camera: 'M2.5 7H7l2-3h6l2 3h4.5v13h-19zM12 9.5a3.5 3.5 0 1 0 0 7a3.5 3.5 0 1 0 0-7',
   cancelled: `${circle}M5.5 5.5l13 13`,

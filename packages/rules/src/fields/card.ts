@@ -28,7 +28,7 @@ export interface CardInput extends Omit<VoterCard, 'validityYear'> {
 
 export type CardTerms = Pick<ElectionTerms, 'electionDate' | 'minValidityYear'>;
 
-const VOTING_AGE = 18;
+export const VOTING_AGE = 18;
 const EARLIEST_BIRTH_DATE = '1900-01-01';
 
 const sexSpellings = new Map([

@@ -6,7 +6,7 @@ import { recordAudit } from '../audit/audit-store';
 import { listAccountCardReadings } from '../card-readings/card-reading-store';
 import { listNotices } from '../notices/notice-store';
 import { presentRequest } from '../requests/present-request';
-import type { RequestCollaborators } from '../requests/read-requests';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { listOwnRequests } from '../requests/request-store';
 import { signMediaUrl } from '../uploads/media-url';
 import { listAccountUploads } from '../uploads/upload-store';

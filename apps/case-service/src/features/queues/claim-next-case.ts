@@ -2,13 +2,14 @@ import type { BodyOf, Case } from '@voter/contract';
 import { writeOnce } from '../../infra/idempotency/write-once';
 import { isRefusal, type Refusal } from '../../infra/refusal';
 import { saveChange } from '../requests/change-request';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { decideClaim } from '../review/claim-case';
 import { readCase } from '../review/read-case';
-import type { ReviewCollaborators, StaffCall } from '../review/staff-call';
+import type { StaffCall } from '../review/staff-call';
 import { lockNextRequest } from './lock-next-request';
 
 export async function claimNextCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   { queue }: BodyOf<'POST /review/next-case'>,
 ): Promise<{ case: Case | null } | Refusal> {

@@ -3,8 +3,9 @@ import { addMilliseconds, MINUTE_MS } from '@voter/rules';
 import { writeOnce } from '../../infra/idempotency/write-once';
 import { recordAudit } from '../audit/audit-store';
 import { presentDocument } from '../requests/present-request';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { findRequest } from '../requests/request-store';
-import type { ReviewCollaborators, StaffCall } from '../review/staff-call';
+import type { StaffCall } from '../review/staff-call';
 import { lockNextRequest } from './lock-next-request';
 import { saveReservation } from './reservation-store';
 
@@ -13,7 +14,7 @@ const RESERVATION_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Unlike a claim, a reservation changes nothing in the case and leaves it in its queue. */
 export async function reserveNextCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   { queue }: BodyOf<'POST /review/reservation'>,
 ): Promise<ResponseOf<'POST /review/reservation'>> {

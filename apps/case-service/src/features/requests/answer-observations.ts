@@ -9,7 +9,8 @@ import {
 import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import { changeRequest } from './change-request';
-import { readRequest, type RequestCollaborators } from './read-requests';
+import { readRequest } from './read-requests';
+import type { RequestCollaborators } from './request-collaborators';
 import { reviseContent } from './revise-content';
 import { getNextStatus, type StoredObservation } from './stored-request';
 

@@ -3,7 +3,8 @@ import { checkApplicantAction, listCancelReasons, tidyNote } from '@voter/rules'
 import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import { changeRequest } from './change-request';
-import { readRequest, type RequestCollaborators } from './read-requests';
+import { readRequest } from './read-requests';
+import type { RequestCollaborators } from './request-collaborators';
 import { getNextStatus } from './stored-request';
 
 export async function cancelRequest(

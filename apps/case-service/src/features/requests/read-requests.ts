@@ -1,14 +1,9 @@
 import type { VoterRequest } from '@voter/contract';
-import type { Collaborators } from '../../collaborators';
 import { refuse, type Refusal } from '../../infra/refusal';
 import { checkAccount } from '../accounts/check-account';
 import { presentRequest } from './present-request';
+import type { RequestCollaborators } from './request-collaborators';
 import { findOwnRequest, listOwnRequests } from './request-store';
-
-export type RequestCollaborators = Pick<
-  Collaborators,
-  'database' | 'elections' | 'sealer' | 'settings'
->;
 
 export async function readRequest(
   collaborators: RequestCollaborators,

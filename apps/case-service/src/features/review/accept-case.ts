@@ -1,11 +1,12 @@
 import type { BodyOf, Case } from '@voter/contract';
 import type { Refusal } from '../../infra/refusal';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { actOnCase } from './act-on-case';
 import { closeCase } from './decisions';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 export function acceptCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
   { version }: BodyOf<'POST /review/requests/:id/accept'>,

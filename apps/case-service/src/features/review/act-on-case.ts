@@ -2,8 +2,9 @@ import type { Case } from '@voter/contract';
 import { checkStaffAction, type StaffAction } from '@voter/rules';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import { changeRequest, type ChangeContext, type Decision } from '../requests/change-request';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { presentCase } from './present-case';
-import { toStaffContext, type ReviewCollaborators, type StaffCall } from './staff-call';
+import { toStaffContext, type StaffCall } from './staff-call';
 
 interface CaseAction {
   requestId: string;
@@ -14,7 +15,7 @@ interface CaseAction {
 
 /** Guards an action by the status table, the claim and the version, then applies `decide`. */
 export async function actOnCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   { requestId, action, version }: CaseAction,
   decide: (context: ChangeContext) => Decision,

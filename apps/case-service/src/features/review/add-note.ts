@@ -2,13 +2,14 @@ import type { BodyOf, Case } from '@voter/contract';
 import { tidyNote } from '@voter/rules';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import { changeRequest } from '../requests/change-request';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { insertNote } from './note-store';
 import { presentCase } from './present-case';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 /** A note keeps the version, so the applicant cannot tell that one was written. */
 export async function addNote(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
   body: BodyOf<'POST /review/requests/:id/notes'>,

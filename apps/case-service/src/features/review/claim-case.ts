@@ -2,13 +2,14 @@ import type { Case } from '@voter/contract';
 import { addMilliseconds, CLAIM_TIMEOUT_MS } from '@voter/rules';
 import type { Refusal } from '../../infra/refusal';
 import type { RequestChange } from '../requests/change-request';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { getNextStatus, type StoredRequest } from '../requests/stored-request';
 import { actOnCase } from './act-on-case';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 /** Claiming a case that one already holds renews the claim. */
 export function claimCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
 ): Promise<Case | Refusal> {

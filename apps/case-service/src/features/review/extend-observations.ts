@@ -1,13 +1,14 @@
 import type { BodyOf, Case } from '@voter/contract';
 import { getAnswerDeadline, getEarliestDueAt } from '@voter/rules';
 import { refuse, type Refusal } from '../../infra/refusal';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import type { StoredObservation } from '../requests/stored-request';
 import { actOnCase } from './act-on-case';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 /** Moves every open deadline that is earlier than `dueAt`. No deadline is ever shortened. */
 export function extendObservations(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
   { version, dueAt }: BodyOf<'POST /review/requests/:id/extend'>,

@@ -9,15 +9,16 @@ import {
 import { findAccount } from '../accounts/account-store';
 import { listNotices } from '../notices/notice-store';
 import { presentDocument, presentRequest } from '../requests/present-request';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import type { StoredRequest } from '../requests/stored-request';
 import { findStaffNames } from '../staff/find-staff-names';
 import { listNotes } from './note-store';
 import { runChecks } from './run-checks';
-import { toStaffContext, type ReviewCollaborators, type StaffCall } from './staff-call';
+import { toStaffContext, type StaffCall } from './staff-call';
 
 /** Builds the request as its applicant sees it, with all that only staff may see. */
 export async function presentCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   request: StoredRequest,
 ): Promise<Case> {

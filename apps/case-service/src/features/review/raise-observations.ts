@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { BodyOf, Case, ProblemError } from '@voter/contract';
 import { getAnswerDeadline, getDefaultDueAt, getEarliestDueAt, tidyNote } from '@voter/rules';
 import { refuse, type Refusal } from '../../infra/refusal';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { getNextStatus, type StoredObservation } from '../requests/stored-request';
 import { actOnCase } from './act-on-case';
 import { resolveAnswered } from './decisions';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 type Body = BodyOf<'POST /review/requests/:id/observations'>;
 
 export function raiseObservations(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
   { version, observations }: Body,

@@ -1,12 +1,13 @@
 import type { Case } from '@voter/contract';
 import { refuse, type Refusal } from '../../infra/refusal';
 import { recordAudit } from '../audit/audit-store';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { findRequest } from '../requests/request-store';
 import { presentCase } from './present-case';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 export async function readCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
 ): Promise<Case | Refusal> {

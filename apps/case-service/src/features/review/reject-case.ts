@@ -1,12 +1,13 @@
 import type { BodyOf, Case } from '@voter/contract';
 import type { Refusal } from '../../infra/refusal';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { actOnCase } from './act-on-case';
 import { decideRejection } from './decisions';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 /** To revoke is to reject a request that was already accepted. */
 export function rejectCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
   action: 'reject' | 'revoke',

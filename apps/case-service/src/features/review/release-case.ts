@@ -2,11 +2,12 @@ import type { Case } from '@voter/contract';
 import { canReleaseClaim } from '@voter/rules';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import { changeRequest } from '../requests/change-request';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { presentCase } from './present-case';
-import { toStaffContext, type ReviewCollaborators, type StaffCall } from './staff-call';
+import { toStaffContext, type StaffCall } from './staff-call';
 
 export async function releaseCase(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
 ): Promise<Case | Refusal> {

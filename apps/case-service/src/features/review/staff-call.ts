@@ -1,14 +1,8 @@
 import type { StaffContext } from '@voter/rules';
-import type { Collaborators } from '../../collaborators';
 import type { Call, StaffPrincipal } from '../../infra/http/principal';
 import type { StoredRequest } from '../requests/stored-request';
 
 export type StaffCall = Call<StaffPrincipal>;
-
-export type ReviewCollaborators = Pick<
-  Collaborators,
-  'database' | 'elections' | 'sealer' | 'settings'
->;
 
 export function toStaffContext({ actor, now }: StaffCall, request: StoredRequest): StaffContext {
   return { request, staff: { id: actor.staffId, role: actor.role }, now };

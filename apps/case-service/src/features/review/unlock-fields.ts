@@ -1,12 +1,13 @@
 import type { BodyOf, Case } from '@voter/contract';
 import { getDefaultDueAt, relocationTargets, targets } from '@voter/rules';
 import { refuse, type Refusal } from '../../infra/refusal';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { actOnCase } from './act-on-case';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 /** `fields` replaces the editable fields, so an empty list locks the request again. */
 export function unlockFields(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
   { version, fields }: BodyOf<'POST /review/requests/:id/unlock'>,

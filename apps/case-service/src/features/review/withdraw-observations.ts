@@ -1,13 +1,14 @@
 import type { BodyOf, Case } from '@voter/contract';
 import { getAnswerDeadline, listOpenObservations } from '@voter/rules';
 import { refuse, type Refusal } from '../../infra/refusal';
+import type { RequestCollaborators } from '../requests/request-collaborators';
 import { getNextStatus, type StoredObservation } from '../requests/stored-request';
 import { actOnCase } from './act-on-case';
-import type { ReviewCollaborators, StaffCall } from './staff-call';
+import type { StaffCall } from './staff-call';
 
 /** The case goes back to review once no observation is open. */
 export function withdrawObservations(
-  collaborators: ReviewCollaborators,
+  collaborators: RequestCollaborators,
   call: StaffCall,
   requestId: string,
   { version, observationId }: BodyOf<'POST /review/requests/:id/withdraw'>,

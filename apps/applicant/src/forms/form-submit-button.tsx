@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { get, useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import type { DraftFields } from '../data';
 import { GuardedButton } from '../ui/guarded-button';
-import { orderedPaths } from './field-paths';
 import { useFieldLabels } from './use-field-labels';
 import { useFormValue } from './use-form-value';
+import { useInvalidPaths } from './use-invalid-paths';
 
 interface FormSubmitButtonProps {
   label: string;
@@ -21,9 +21,8 @@ export function FormSubmitButton({
   ...props
 }: FormSubmitButtonProps): ReactNode {
   const { handleSubmit } = useFormContext<DraftFields>();
-  const { errors } = useFormState<DraftFields>();
   const getLabel = useFieldLabels(useFormValue('address.country'));
-  const invalidLabels = orderedPaths.filter((path) => get(errors, path)).map(getLabel);
+  const invalidLabels = useInvalidPaths().map(getLabel);
   return (
     <GuardedButton
       {...props}

@@ -1,5 +1,5 @@
 import { BALLOT_MARK_PATH } from '@voter/palette';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors, type ColorName } from './theme';
@@ -58,7 +58,7 @@ interface IconProps {
 }
 
 /** Decorative: the adjacent text carries the meaning. */
-export function Icon({ name, color = 'text', size = 24 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'text', size = 24 }: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -74,4 +74,4 @@ export function Icon({ name, color = 'text', size = 24 }: IconProps): ReactNode 
       </Svg>
     </View>
   );
-}
+});

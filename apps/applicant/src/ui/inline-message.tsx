@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -12,7 +12,7 @@ interface InlineMessageProps {
   icon?: IconName;
 }
 
-export function InlineMessage({
+export const InlineMessage = memo(function InlineMessage({
   text,
   tone,
   icon = tone ?? 'info',
@@ -28,4 +28,4 @@ export function InlineMessage({
       </Text>
     </Row>
   );
-}
+});

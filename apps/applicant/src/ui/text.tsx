@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { typography, useColors, type ColorName, type TextVariant } from './theme';
 
@@ -10,7 +10,8 @@ interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
 }
 
-export function Text({
+/** Memoized like the other leaves, because a field renders twice on each keystroke. */
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'hint' ? 'mutedText' : 'text',
   isCentered = false,
@@ -35,7 +36,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -1,11 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
-import { getLocales } from 'expo-localization';
 import { convertImage } from './convert-image';
 import { createId } from './create-id';
 import type { Device } from './device';
 import { picker } from './file-picker';
 import { sharing } from './file-sharing';
 import { isForeground } from './foreground';
+import { listLanguages } from './languages';
 import { links } from './links';
 import { getCoordinates } from './location';
 import { runExclusive } from './locks';
@@ -21,7 +21,7 @@ import { uploadFile } from './upload-file';
 export function createDevice(): Device {
   return {
     serviceUrl: getServiceUrl().replace(/\/$/, ''),
-    languages: getLocales().flatMap((locale) => locale.languageCode ?? []),
+    languages: listLanguages(),
     createId,
     storage: createSealedStorage(),
     runExclusive,

@@ -16,8 +16,8 @@ export function createSealedStorage(): SealedStorage {
   const store = createStore('registro-voto', 'sealed-v1');
   const channel = new BroadcastChannel('sealed-storage');
 
-  // Read for each use, so that the key is made again after the browser clears the site's data.
-  const getSealingKey = (): Promise<CryptoKey> =>
+  // Another tab may be creating one too.
+  const createSealingKey = (): Promise<CryptoKey> =>
     runExclusive(KEY_ENTRY, async () => {
       const storedKey = await get<CryptoKey>(KEY_ENTRY, store);
       if (storedKey) return storedKey;
@@ -30,6 +30,10 @@ export function createSealedStorage(): SealedStorage {
       await set(KEY_ENTRY, key, store);
       return key;
     });
+
+  // Read for each use, so that the key is made again after the browser clears the site's data.
+  const getSealingKey = async (): Promise<CryptoKey> =>
+    (await get<CryptoKey>(KEY_ENTRY, store)) ?? createSealingKey();
 
   return {
     async read(key) {

@@ -1,8 +1,9 @@
 import type { Server } from 'node:http';
 
-const WINDOW_MS = 1000;
 /** Whole journeys stay below this, because their images saturate a core first. */
-const SPIKE_CALL_COUNT = 150;
+const SPIKE_CALLS_PER_SECOND = 150;
+const SAMPLE_CALL_COUNT = 50;
+const SPIKE_HOLD_MS = 1000;
 
 /** Gives a function that tells whether this process had a spike of calls in the last second. */
 export function createSpikeDetector(server: Server): () => boolean {
@@ -12,9 +13,10 @@ export function createSpikeDetector(server: Server): () => boolean {
 
   server.on('request', () => {
     callCount += 1;
-    if (callCount < SPIKE_CALL_COUNT) return;
+    if (callCount < SAMPLE_CALL_COUNT) return;
     const nowMs = performance.now();
-    if (nowMs - countStartMs < WINDOW_MS) spikeEndMs = nowMs + WINDOW_MS;
+    const callsPerSecond = (1000 * callCount) / (nowMs - countStartMs);
+    if (callsPerSecond > SPIKE_CALLS_PER_SECOND) spikeEndMs = nowMs + SPIKE_HOLD_MS;
     callCount = 0;
     countStartMs = nowMs;
   });

@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import pg from 'pg';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createThrowawayDatabase } from '../../../../dev/database';
 import { runAdminCommand } from '../../../../test/support/admin-command';
 import { useTestService } from '../../../../test/support/service';
@@ -20,6 +21,19 @@ test('a database opens only after migrate', async () => {
   await expect(openAndClose()).rejects.toThrow('npm run admin -- migrate');
   await runAdminCommand(service, ['migrate'], { DATABASE_URL: emptyDatabase.url });
   await expect(openAndClose()).resolves.toBeUndefined();
+});
+
+test('a migration that another transaction blocks gives up and says so', async () => {
+  const { settings, logger } = service.collaborators;
+  const { url: databaseUrl, drop } = await createThrowawayDatabase();
+  const blockingClient = new pg.Client(databaseUrl);
+  onTestFinished(() => blockingClient.end().then(drop));
+  await blockingClient.connect();
+  await blockingClient.query('begin; create table requests ()');
+
+  await expect(migrateStorage({ ...settings, databaseUrl }, logger)).rejects.toThrow(
+    'Run the command again later',
+  );
 });
 
 test('migrating again keeps the keys', async () => {

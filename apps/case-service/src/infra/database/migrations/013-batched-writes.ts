@@ -29,8 +29,8 @@ export const batchedWrites = `
 
   create trigger requests_tally_inserted after insert on requests
     referencing new table as changed_requests execute function record_tally_deltas('1');
-  create trigger requests_tally_before_update after update on requests
+  create trigger requests_tally_old_rows after update on requests
     referencing old table as changed_requests execute function record_tally_deltas('-1');
-  create trigger requests_tally_after_update after update on requests
+  create trigger requests_tally_new_rows after update on requests
     referencing new table as changed_requests execute function record_tally_deltas('1');
 `;

@@ -76,7 +76,7 @@ test("the next case's files are downloaded before the decision", async ({ page, 
   await createSubmittedCase(stack);
   const { request: next } = await createSubmittedCase(stack);
   const downloads = next.documents.map(({ mediaId }) =>
-    page.waitForEvent('requestfinished', (request) => request.url().includes(mediaId)),
+    page.waitForResponse((response) => response.url().includes(mediaId)),
   );
   await claimNextCase(page);
   await Promise.all(downloads);

@@ -11,6 +11,7 @@ export interface FilePreloader {
   preloadFiles: (documents: RequestDocument[]) => void;
   /** The caller must dispose of the file. */
   takeFile: (mediaId: string) => PreloadedFile | undefined;
+  discardFiles: () => void;
 }
 
 export function createFilePreloader(): FilePreloader {
@@ -22,17 +23,21 @@ export function createFilePreloader(): FilePreloader {
     return file;
   }
 
-  function preloadFiles(documents: RequestDocument[]): void {
+  function discardFilesExcept(documents: RequestDocument[]): void {
     for (const mediaId of files.keys()) {
       if (documents.some((document) => document.mediaId === mediaId)) continue;
       void takeFile(mediaId)?.then((file) => file?.dispose());
     }
+  }
+
+  function preloadFiles(documents: RequestDocument[]): void {
+    discardFilesExcept(documents);
     for (const document of documents) {
       if (!files.has(document.mediaId)) files.set(document.mediaId, loadFile(document));
     }
   }
 
-  return { preloadFiles, takeFile };
+  return { preloadFiles, takeFile, discardFiles: () => discardFilesExcept([]) };
 }
 
 async function loadFile({ url, mime }: RequestDocument): PreloadedFile {

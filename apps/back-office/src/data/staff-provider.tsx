@@ -23,7 +23,7 @@ interface StaffProviderProps {
 /** Owns everything that one member of staff loaded or typed; unmounting discards it. */
 export function StaffProvider({ staff, children }: StaffProviderProps): ReactNode {
   const [memory] = useState(createSessionMemory);
-  useEffect(() => () => memory.filePreloader.preloadFiles([]), [memory]);
+  useEffect(() => memory.filePreloader.discardFiles, [memory]);
   const scope = useMemo(() => ({ staff, memory }), [staff, memory]);
   return (
     <StaffContext value={scope}>

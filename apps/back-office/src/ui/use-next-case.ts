@@ -10,7 +10,7 @@ interface NextCase {
   /** Claims and opens the next case, and resolves to whether there was one. */
   openNextCase: () => Promise<boolean>;
   /** Reserves the next case and loads its files. A failure only makes it slower to open. */
-  preloadNextCase: () => Promise<void>;
+  preloadNextCase: (signal: AbortSignal) => Promise<void>;
 }
 
 /** Unless `queueName` is a queue of unclaimed cases, the service chooses the queue. */
@@ -33,7 +33,7 @@ export function useNextCase(queueName: string | null): NextCase {
     }
     preloadedCases.set(nextCase.id, nextCase);
     filePreloader.preloadFiles(nextCase.documents);
-    // As a transition, the render would be interleaved with frames of the page that is leaving.
+    // Without `flushSync`, the render would be interleaved with frames of the previous route.
     await navigate(
       { pathname: `/cases/${nextCase.id}`, search: queue && `?queue=${queue}` },
       { flushSync: true },
@@ -41,9 +41,9 @@ export function useNextCase(queueName: string | null): NextCase {
     return true;
   }
 
-  async function preloadNextCase(): Promise<void> {
+  async function preloadNextCase(signal: AbortSignal): Promise<void> {
     const result = await callService('POST /review/reservation', { body: { queue }, retry: false });
-    if (result.ok) filePreloader.preloadFiles(result.value.documents);
+    if (result.ok && !signal.aborted) filePreloader.preloadFiles(result.value.documents);
   }
 
   return { openNextCase, preloadNextCase };

@@ -11,7 +11,11 @@ export function useNextCasePreload(isEnabled: boolean): void {
 
   useEffect(() => {
     if (!isEnabled) return;
-    const timer = setTimeout(() => void preloadNextCase(), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
+    const controller = new AbortController();
+    const timer = setTimeout(() => void preloadNextCase(controller.signal), PRELOAD_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [isEnabled]);
 }

@@ -15,7 +15,11 @@ export async function claimNextCase(
 ): Promise<{ case: Case | null } | Refusal> {
   const { database, sealer } = collaborators;
   const requestId = await writeOnce(database, call.idempotencyKey, async (transaction) => {
-    const next = await lockNextRequest(transaction, sealer, call, queue);
+    const next = await lockNextRequest(transaction, sealer, call, {
+      queue,
+      // Another reviewer's reservation comes last, so that nobody is idle while a case waits.
+      reservationFilters: ['own', 'unreserved', 'any'],
+    });
     if (!next) return null;
     const saved = await saveChange(transaction, sealer, call, next, decideClaim(next, call));
     return isRefusal(saved) ? saved : saved.id;

@@ -8,16 +8,20 @@ import type { ReservationFilter } from './reservation-store';
 
 /** An applicant who has answered has already waited once. */
 const DEFAULT_QUEUE_ORDER: Queue[] = ['answered', 'new'];
-/** Another reviewer's reservation comes last, so that nobody is idle while a case waits. */
-const RESERVATION_ORDER: ReservationFilter[] = ['own', 'unreserved', 'any'];
+
+interface Selection {
+  queue: Queue | undefined;
+  /** In order of preference. */
+  reservationFilters: ReservationFilter[];
+}
 
 export async function lockNextRequest(
   transaction: Database,
   sealer: Sealer,
   { actor: { staffId }, now }: StaffCall,
-  chosenQueue: Queue | undefined,
+  { queue: chosenQueue, reservationFilters }: Selection,
 ): Promise<StoredRequest | null> {
-  for (const filter of RESERVATION_ORDER) {
+  for (const filter of reservationFilters) {
     for (const queue of chosenQueue ? [chosenQueue] : DEFAULT_QUEUE_ORDER) {
       const request = await lockOldestRequest(transaction, sealer, { queue, staffId, now }, filter);
       if (request) return request;

@@ -45,19 +45,21 @@ export async function listQueuedRequests(
   return Promise.all(rows.map((row) => openRequest(sealer, row)));
 }
 
-/** Skips rows that other transactions hold, so simultaneous reviewers get different cases. */
+/**
+ * Skips rows that other transactions hold, so that simultaneous reviewers do not wait. With the filter
+ * `any` it waits for them, so that null means an empty queue.
+ */
 export async function lockOldestRequest(
   transaction: Database,
   sealer: Sealer,
   queueQuery: QueueQuery,
   reservationFilter: ReservationFilter,
 ): Promise<StoredRequest | null> {
-  const row = await selectQueue(transaction, queueQuery)
+  const query = selectQueue(transaction, queueQuery)
     .where(buildReservationCondition(reservationFilter, queueQuery))
     .limit(sql.lit(1))
-    .forUpdate()
-    .skipLocked()
-    .executeTakeFirst();
+    .forUpdate();
+  const row = await (reservationFilter === 'any' ? query : query.skipLocked()).executeTakeFirst();
   return row ? openRequest(sealer, row) : null;
 }
 

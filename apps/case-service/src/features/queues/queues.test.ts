@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@voter/rules';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createClaimedCase } from '../../../../../test/support/cases';
 import { copyRequest } from '../../../../../test/support/copy-request';
+import { waitForBlockedStatement } from '../../../../../test/support/database-faults';
 import { startTestService } from '../../../../../test/support/service';
 
 // Queues are shared by all staff, so each test needs its own database.
@@ -140,6 +141,17 @@ test(
   },
 );
 
+test('the last case is claimed even while another transaction holds its row', async () => {
+  const transaction = await service.database.startTransaction().execute();
+  await transaction.selectFrom('requests').select('id').forUpdate().execute();
+
+  const claim = claimNext(reviewer);
+  await Promise.race([claim, waitForBlockedStatement(service)]);
+  await transaction.commit().execute();
+
+  expect(await claim).toMatchObject({ id: queuedIds[0] });
+});
+
 describe('a reserved case', () => {
   async function reserveNext(staff) {
     const { body } = await staff.call('POST /review/reservation', { body: {} });
@@ -175,6 +187,21 @@ describe('a reserved case', () => {
     service.clock.moveTo(new Date(Date.now() + 6 * MINUTE_MS));
 
     expect((await claimNext(await service.createStaff())).id).toBe(queuedIds[0]);
+  });
+
+  test('is no longer preferred by its reviewer after five minutes', async () => {
+    await fillQueue(2);
+    await reserveNext(await service.createStaff());
+    await reserveNext(reviewer);
+    service.clock.moveTo(new Date(Date.now() + 6 * MINUTE_MS));
+
+    expect((await claimNext(reviewer)).id).toBe(queuedIds[0]);
+  });
+
+  test('cannot be reserved by another reviewer', async () => {
+    await reserveNext(reviewer);
+
+    expect(await reserveNext(await service.createStaff())).toBeUndefined();
   });
 
   test('stays submitted and in its queue', async () => {

@@ -23,7 +23,9 @@ export function buildReservationCondition(
 ): RawBuilder<boolean> {
   switch (filter) {
     case 'own':
-      return sql`id = (select request_id from case_reservations where staff_id = ${staffId})`;
+      return sql`id = (
+        select request_id from case_reservations where staff_id = ${staffId} and expires_at > ${now}
+      )`;
     case 'unreserved':
       return sql`not exists (
         select from case_reservations where request_id = requests.id and expires_at > ${now}

@@ -9,7 +9,7 @@ import type { StaffCall } from '../review/staff-call';
 import { lockNextRequest } from './lock-next-request';
 import { saveReservation } from './reservation-store';
 
-/** How long later cases can overtake one whose reviewer has stopped working. */
+/** How long other reviewers skip a reserved case. */
 const RESERVATION_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Unlike a claim, a reservation changes nothing in the case and leaves it in its queue. */
@@ -20,7 +20,10 @@ export async function reserveNextCase(
 ): Promise<ResponseOf<'POST /review/reservation'>> {
   const { database, sealer } = collaborators;
   const requestId = await writeOnce(database, call.idempotencyKey, async (transaction) => {
-    const next = await lockNextRequest(transaction, sealer, call, queue);
+    const next = await lockNextRequest(transaction, sealer, call, {
+      queue,
+      reservationFilters: ['own', 'unreserved'],
+    });
     if (!next) return null;
     await saveReservation(transaction, {
       staffId: call.actor.staffId,

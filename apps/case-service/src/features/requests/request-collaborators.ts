@@ -1,6 +1,6 @@
 import type { Collaborators } from '../../collaborators';
 
-/** What it takes to change a request and present it. */
+/** The dependencies of the use cases that change or present a request. */
 export type RequestCollaborators = Pick<
   Collaborators,
   'database' | 'elections' | 'sealer' | 'settings'

@@ -60,6 +60,7 @@ async function attemptSubmission(
   const facts = await findSubmissionFacts(database, { accountId, requestId, electionId });
   if (!facts) return refuse('unauthenticated');
 
+  // No `await` separates this from `checkDraft`, which can therefore reuse the parsed phone number.
   const draft = parseDraft(submission, election);
   if (isRefusal(draft)) return draft;
   if (facts.isIdTaken) {

@@ -28,9 +28,9 @@ export function PdfPage(props: PdfPageProps): ReactNode {
 
   useLayoutEffect(() => {
     const host = hostRef.current;
-    if (!drawingWidth || !host?.hasChildNodes())
-      host?.replaceChildren(...(preview ? [preview] : []));
     if (!drawingWidth) {
+      if (preview) host?.replaceChildren(preview);
+      else host?.replaceChildren();
       page.cleanup();
       return;
     }

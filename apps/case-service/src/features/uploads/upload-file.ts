@@ -8,7 +8,7 @@ import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import type { Sealer } from '../../infra/sealing/sealer';
 import { lockAccount } from '../accounts/account-store';
-import { recordAudit } from '../audit/audit-store';
+import { toAuditRow } from '../audit/audit-store';
 import { findAdmissionFacts } from './admission-store';
 import { cancelOrphanDeletion } from './deletion-store';
 import { refuseFile } from './file-refusal';
@@ -117,12 +117,11 @@ function recordUpload(database: Database, upload: NewUpload): Promise<StoredUplo
     if (repeatOrRefusal) return repeatOrRefusal;
 
     if (!(await cancelOrphanDeletion(transaction, mediaId))) return refuse('busy');
-    await insertUpload(transaction, upload);
-    await recordAudit(
-      transaction,
+    const auditRow = toAuditRow(
       { actor: { kind: 'applicant', accountId }, now: upload.uploadedAt },
       { action: 'file_uploaded', requestId, subjectId: mediaId },
     );
+    await insertUpload(transaction, upload, auditRow);
     return upload;
   });
 }

@@ -1,5 +1,6 @@
 import type { DocumentKind, FileFormat, PhotoWarningCode } from '@voter/rules';
 import type { Database } from '../../infra/database/database';
+import type { NewAuditRow } from '../audit/audit-store';
 
 export interface StoredUpload {
   mediaId: string;
@@ -28,8 +29,13 @@ const uploadColumns = [
   'uploaded_at as uploadedAt',
 ] as const;
 
-export async function insertUpload(transaction: Database, upload: NewUpload): Promise<void> {
+export async function insertUpload(
+  transaction: Database,
+  upload: NewUpload,
+  auditRow: NewAuditRow,
+): Promise<void> {
   await transaction
+    .with('audit', (builder) => builder.insertInto('audit_entries').values(auditRow))
     .insertInto('uploads')
     .values({
       id: upload.mediaId,

@@ -9,7 +9,12 @@ import { submitRequest } from './submit-request';
 export function addRequestRoutes(router: Router, collaborators: Collaborators): void {
   router.add(
     'POST /requests',
-    { access: 'applicant', accountCheck: 'in-use-case', rateLimit: 'write' },
+    {
+      access: 'applicant',
+      accountCheck: 'in-use-case',
+      rateLimit: 'write',
+      ignoresIdempotencyKey: true,
+    },
     ({ call, body }) => submitRequest(collaborators, call, body),
   );
 

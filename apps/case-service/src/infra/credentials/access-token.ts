@@ -7,6 +7,11 @@ import type { ServiceSettings } from '../settings';
 export const ACCESS_TOKEN_ALGORITHM = 'HS256';
 /** From RFC 9068. It keeps an ID token from passing as an access token. */
 const ACCESS_TOKEN_TYPE = 'at+jwt';
+/**
+ * A signature's last character has two spare bits, which are zero in these. Base64 decoders ignore
+ * them, so a token with another last character could still verify.
+ */
+const CANONICAL_LAST_CHARACTERS = 'AEIMQUYcgkosw048';
 
 export const ISSUER_PATH = '/auth';
 
@@ -57,7 +62,7 @@ export function createTokenVerifier({
     requiredClaims: ['iss', 'aud', 'exp'],
   });
   return (token) => {
-    if (!hasCanonicalSignature(token)) return null;
+    if (!CANONICAL_LAST_CHARACTERS.includes(token.slice(-1))) return null;
     try {
       return holderSchema.safeParse(verifyToken(token)).data ?? null;
     } catch {
@@ -65,10 +70,4 @@ export function createTokenVerifier({
       return null;
     }
   };
-}
-
-/** Base64 decoders ignore the last character's spare bits, so an altered one could still verify. */
-function hasCanonicalSignature(token: string): boolean {
-  const signature = token.slice(token.lastIndexOf('.') + 1);
-  return Buffer.from(signature, 'base64url').toString('base64url') === signature;
 }

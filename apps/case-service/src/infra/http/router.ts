@@ -32,6 +32,8 @@ declare module 'fastify' {
 
 interface RoutePolicy<RouteAccess extends Access = Access> extends AccessPolicy<RouteAccess> {
   rateLimit: RateLimitName;
+  /** True if the use case recognises a repeat by an id in the body, which saves hashing it. */
+  ignoresIdempotencyKey?: boolean;
 }
 
 type CallerOf<RouteAccess extends Access> = RouteAccess extends 'public'
@@ -113,17 +115,6 @@ export function createRouter(
     );
   }
 
-  function describeCall(name: EndpointName, request: FastifyRequest, input: Input): Call<unknown> {
-    return {
-      actor: request.principal,
-      now: request.arrivedAt,
-      // Computed on demand, because a submission is identified by its id and never reads it.
-      get idempotencyKey() {
-        return hashIdempotencyKey(name, request, input);
-      },
-    };
-  }
-
   const add: Router['add'] = (name, policy, handler) => {
     const endpoint: Endpoint = endpoints[name];
     const [method = '', url = ''] = name.split(' ');
@@ -143,14 +134,23 @@ export function createRouter(
         const input = parseInput(request);
         if (isRefusal(input)) return sendProblem(reply, input);
 
-        const call = describeCall(name, request, input);
+        const call = {
+          actor: request.principal,
+          now: request.arrivedAt,
+          idempotencyKey: policy.ignoresIdempotencyKey
+            ? null
+            : hashIdempotencyKey(name, request, input),
+        };
         // `parseInput` applied this endpoint's schemas, and the guard its access.
         const result = await handler({ call, request, reply, ...input } as Parameters<
           typeof handler
         >[0]);
         if (isRefusal(result)) return sendProblem(reply, result);
         reply.code(endpoint.status ?? 200);
-        return result;
+        if (!endpoint.response) return result;
+        // Given a string, Fastify and Node would each pass over it to measure it in UTF-8.
+        reply.type('application/json; charset=utf-8');
+        return Buffer.from(JSON.stringify(result));
       },
     });
   };

@@ -12,15 +12,18 @@ const DENY_ALL: CspDirectives = {
 };
 
 /**
- * Builds an `onRequest` hook whose content security policy allows only `directives`. A hook in a
+ * Builds an `onRequest` hook whose content security policy allows only `pageDirectives`. A hook in a
  * nested scope replaces the policy of the outer one. The headers also reach a hijacked reply.
  */
 export function createSecurityHeadersHook(
-  directives: CspDirectives = {},
+  pageDirectives?: CspDirectives,
 ): (request: FastifyRequest, reply: FastifyReply, done: () => void) => void {
+  const isForPages = pageDirectives !== undefined;
   const setHeaders = helmet({
-    contentSecurityPolicy: { useDefaults: false, directives: { ...DENY_ALL, ...directives } },
+    contentSecurityPolicy: { useDefaults: false, directives: { ...DENY_ALL, ...pageDirectives } },
     xFrameOptions: { action: 'deny' },
+    originAgentCluster: isForPages,
+    xDnsPrefetchControl: isForPages,
     // Only Internet Explorer, Flash and XSS filters that browsers have removed read these.
     xDownloadOptions: false,
     xPermittedCrossDomainPolicies: false,

@@ -10,7 +10,7 @@ interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
 }
 
-/** Memoized like the other leaves, because a field renders twice on each keystroke. */
+/** Memoized like `Icon` and `InlineMessage`, because a field renders twice on each keystroke. */
 export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'hint' ? 'mutedText' : 'text',

@@ -20,15 +20,19 @@ interface AdmissionFacts {
   owner: RequestOwner | null;
   /** The account's uploads that are unattached or recent. */
   uploadCount: number;
+  /** Increases with each of the account's uploads, and never decreases. */
+  uploadTotal: number;
 }
 
+/** Gives undefined if the account does not exist. */
 export function findAdmissionFacts(
   database: Database,
   { accountId, requestId, idempotencyHash }: AdmissionKey,
   recentSince: Date,
-): Promise<AdmissionFacts> {
+): Promise<AdmissionFacts | undefined> {
   return database
-    .selectNoFrom([
+    .selectFrom('accounts')
+    .select([
       sql<string | null>`(
         select id from uploads
         where account_id = ${accountId} and idempotency_hash = ${idempotencyHash}
@@ -38,8 +42,10 @@ export function findAdmissionFacts(
         select count(*)::integer from uploads
         where account_id = ${accountId} and (not is_attached or uploaded_at > ${recentSince})
       )`.as('uploadCount'),
+      'upload_total as uploadTotal',
     ])
-    .executeTakeFirstOrThrow();
+    .where('id', '=', accountId)
+    .executeTakeFirst();
 }
 
 export async function findRequestOwner(

@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../infra/database/database';
 
 const BATCH_SIZE = 500;
@@ -14,17 +14,12 @@ export async function scheduleOrphanDeletion(database: Database, mediaId: string
     .execute();
 }
 
-/** Gives false if the deletion is already due, in which case the file may be gone. */
-export async function cancelOrphanDeletion(
-  transaction: Database,
-  mediaId: string,
-): Promise<boolean> {
-  const { numDeletedRows } = await transaction
-    .deleteFrom('file_deletions')
-    .where('media_id', '=', mediaId)
-    .where('due_at', '>', sql<Date>`clock_timestamp()`)
-    .executeTakeFirstOrThrow();
-  return numDeletedRows === 1n;
+/** The statement returns no row if the deletion is already due, in which case the file may be gone. */
+export function buildOrphanCancellation(mediaId: string): RawBuilder<unknown> {
+  return sql`
+    delete from file_deletions where media_id = ${mediaId} and due_at > clock_timestamp()
+    returning media_id
+  `;
 }
 
 export async function listDueFileDeletions(database: Database): Promise<string[]> {

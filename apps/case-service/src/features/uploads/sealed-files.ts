@@ -7,7 +7,7 @@ export type FileCollaborators = Pick<Collaborators, 'database' | 'logger' | 'med
 
 const getSealingContext = (mediaId: string): string => `file:${mediaId}`;
 
-/** The file is deleted later unless the caller then calls `cancelOrphanDeletion`. */
+/** The file is deleted later unless `insertUpload` records it. */
 export async function writeSealedFile(
   { database, media, sealer, logger }: FileCollaborators,
   mediaId: string,

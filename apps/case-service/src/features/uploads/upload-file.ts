@@ -3,14 +3,11 @@ import { addMilliseconds, DAY_MS, isActive, type DocumentKind } from '@voter/rul
 import type { Collaborators } from '../../collaborators';
 import type { Database } from '../../infra/database/database';
 import { createRowId } from '../../infra/database/row-id';
-import { runTransaction } from '../../infra/database/transaction';
 import type { ApplicantPrincipal, Call } from '../../infra/http/principal';
 import { isRefusal, refuse, type Refusal } from '../../infra/refusal';
 import type { Sealer } from '../../infra/sealing/sealer';
-import { lockAccount } from '../accounts/account-store';
 import { toAuditRow } from '../audit/audit-store';
-import { findAdmissionFacts } from './admission-store';
-import { cancelOrphanDeletion } from './deletion-store';
+import { findAdmissionFacts, type RequestOwner } from './admission-store';
 import { refuseFile } from './file-refusal';
 import { signMediaUrl } from './media-url';
 import { getOwnStatus } from './own-status';
@@ -34,6 +31,10 @@ type UploadAttempt = Pick<
   'accountId' | 'requestId' | 'kind' | 'idempotencyHash' | 'uploadedAt'
 >;
 
+type Admission =
+  | { kind: 'admitted'; maxUploadTotal: number }
+  | { kind: 'answered'; result: StoredUpload | Refusal };
+
 export async function uploadFile(
   collaborators: UploadCollaborators,
   { actor, now, idempotencyKey }: Call<ApplicantPrincipal>,
@@ -46,9 +47,7 @@ export async function uploadFile(
     idempotencyHash: idempotencyKey && hashKeyWithForm(collaborators.sealer, idempotencyKey, form),
     uploadedAt: now,
   };
-  const upload =
-    (await findRepeatOrRefusal(collaborators.database, attempt)) ??
-    (await storeFile(collaborators, attempt, form.file));
+  const upload = await admitAndStoreFile(collaborators, attempt, form.file);
   if (isRefusal(upload)) return upload;
 
   const { mediaId, bytes, format, warnings } = upload;
@@ -61,21 +60,48 @@ function hashKeyWithForm(sealer: Sealer, idempotencyKey: Buffer, form: UploadFor
   return sealer.hash(domain, form.file);
 }
 
-async function findRepeatOrRefusal(
-  database: Database,
+async function admitAndStoreFile(
+  collaborators: UploadCollaborators,
   attempt: UploadAttempt,
-): Promise<StoredUpload | Refusal | null> {
+  file: Buffer,
+): Promise<StoredUpload | Refusal> {
+  const { database } = collaborators;
+  const admission = await checkAdmission(database, attempt);
+  if (admission.kind === 'answered') return admission.result;
+
+  const upload = await storeFile(collaborators, attempt, file);
+  if (isRefusal(upload)) return upload;
+  if (await recordUpload(database, upload, admission.maxUploadTotal)) return upload;
+
+  // The insert lost a race, and the current facts say to what.
+  const readmission = await checkAdmission(database, attempt);
+  return readmission.kind === 'answered' ? readmission.result : refuse('busy');
+}
+
+/** A repeat is answered with the upload that it repeats. */
+async function checkAdmission(database: Database, attempt: UploadAttempt): Promise<Admission> {
   const { accountId, uploadedAt } = attempt;
   const facts = await findAdmissionFacts(database, attempt, addMilliseconds(uploadedAt, -DAY_MS));
+  if (!facts) return { kind: 'answered', result: refuse('unauthenticated') };
+
   const repeated =
     facts.repeatedMediaId && (await findAccountUpload(database, accountId, facts.repeatedMediaId));
-  if (repeated) return repeated;
+  if (repeated) return { kind: 'answered', result: repeated };
 
-  const status = getOwnStatus(facts.owner, accountId);
+  const remainingUploadCount = MAX_UPLOADS_PER_ACCOUNT - facts.uploadCount;
+  const refusal = checkRequest(facts.owner, accountId) ?? checkQuota(remainingUploadCount);
+  if (refusal) return { kind: 'answered', result: refusal };
+  return { kind: 'admitted', maxUploadTotal: facts.uploadTotal + remainingUploadCount };
+}
+
+function checkRequest(owner: RequestOwner | null, accountId: string): Refusal | null {
+  const status = getOwnStatus(owner, accountId);
   if (!status) return refuse('not_found');
-  if (!isActive(status)) return refuse('wrong_status');
+  return isActive(status) ? null : refuse('wrong_status');
+}
 
-  if (facts.uploadCount < MAX_UPLOADS_PER_ACCOUNT) return null;
+function checkQuota(remainingUploadCount: number): Refusal | null {
+  if (remainingUploadCount > 0) return null;
   return refuse('rate_limited', {
     errors: [{ path: 'file', code: 'too_many_uploads', count: MAX_UPLOADS_PER_ACCOUNT }],
     retryAfterSeconds: LIMIT_RETRY_AFTER_SECONDS,
@@ -86,8 +112,8 @@ async function storeFile(
   collaborators: UploadCollaborators,
   attempt: UploadAttempt,
   file: Buffer,
-): Promise<StoredUpload | Refusal> {
-  const { database, fileProcessor, sealer } = collaborators;
+): Promise<NewUpload | Refusal> {
+  const { fileProcessor, sealer } = collaborators;
   const outcome = await fileProcessor.processFile(file, attempt.kind);
   if (outcome.kind === 'busy') return refuse('busy');
   if (outcome.kind === 'refused') return refuseFile(outcome.defect);
@@ -97,7 +123,7 @@ async function storeFile(
   const outage = await writeSealedFile(collaborators, mediaId, content);
   if (outage) return outage;
 
-  return recordUpload(database, {
+  return {
     ...attempt,
     mediaId,
     format,
@@ -105,23 +131,18 @@ async function storeFile(
     bytes: content.length,
     fingerprint: sealer.hash('file', content),
     cleanupDueAt: addMilliseconds(attempt.uploadedAt, UNATTACHED_LIFETIME_MS),
-  });
+  };
 }
 
-/** Checks again under the account's lock, since a repeat or an erasure may have run meanwhile. */
-function recordUpload(database: Database, upload: NewUpload): Promise<StoredUpload | Refusal> {
+function recordUpload(
+  database: Database,
+  upload: NewUpload,
+  maxUploadTotal: number,
+): Promise<boolean> {
   const { accountId, requestId, mediaId } = upload;
-  return runTransaction(database, async (transaction) => {
-    if (!(await lockAccount(transaction, accountId))) return refuse('unauthenticated');
-    const repeatOrRefusal = await findRepeatOrRefusal(transaction, upload);
-    if (repeatOrRefusal) return repeatOrRefusal;
-
-    if (!(await cancelOrphanDeletion(transaction, mediaId))) return refuse('busy');
-    const auditRow = toAuditRow(
-      { actor: { kind: 'applicant', accountId }, now: upload.uploadedAt },
-      { action: 'file_uploaded', requestId, subjectId: mediaId },
-    );
-    await insertUpload(transaction, upload, auditRow);
-    return upload;
-  });
+  const auditRow = toAuditRow(
+    { actor: { kind: 'applicant', accountId }, now: upload.uploadedAt },
+    { action: 'file_uploaded', requestId, subjectId: mediaId },
+  );
+  return insertUpload(database, upload, auditRow, maxUploadTotal);
 }

@@ -1,6 +1,11 @@
 import type { DocumentKind, FileFormat, PhotoWarningCode } from '@voter/rules';
-import type { Database } from '../../infra/database/database';
+import { sql } from 'kysely';
+import { getViolatedConstraint, type Database } from '../../infra/database/database';
 import type { NewAuditRow } from '../audit/audit-store';
+import { buildOrphanCancellation } from './deletion-store';
+
+const PRECONDITIONS_CONSTRAINT = 'upload_preconditions';
+const CONFLICT_CONSTRAINTS = ['uploads_account_id_idempotency_hash_key', PRECONDITIONS_CONSTRAINT];
 
 export interface StoredUpload {
   mediaId: string;
@@ -29,28 +34,47 @@ const uploadColumns = [
   'uploaded_at as uploadedAt',
 ] as const;
 
+/**
+ * Writes the upload with its audit entry, and cancels its file's deletion. Gives false, having written
+ * nothing, if the idempotency key is taken, the deletion is due, the account was erased, or its
+ * `upload_total` has reached `maxUploadTotal`.
+ */
 export async function insertUpload(
-  transaction: Database,
+  database: Database,
   upload: NewUpload,
   auditRow: NewAuditRow,
-): Promise<void> {
-  await transaction
-    .with('audit', (builder) => builder.insertInto('audit_entries').values(auditRow))
-    .insertInto('uploads')
-    .values({
-      id: upload.mediaId,
-      account_id: upload.accountId,
-      request_id: upload.requestId,
-      kind: upload.kind,
-      format: upload.format,
-      byte_count: upload.bytes,
-      fingerprint: upload.fingerprint,
-      warnings: upload.warnings,
-      idempotency_hash: upload.idempotencyHash,
-      uploaded_at: upload.uploadedAt,
-      cleanup_due_at: upload.cleanupDueAt,
-    })
-    .execute();
+  maxUploadTotal: number,
+): Promise<boolean> {
+  const uploadInsert = database.insertInto('uploads').values({
+    id: upload.mediaId,
+    account_id: upload.accountId,
+    request_id: upload.requestId,
+    kind: upload.kind,
+    format: upload.format,
+    byte_count: upload.bytes,
+    fingerprint: upload.fingerprint,
+    warnings: upload.warnings,
+    idempotency_hash: upload.idempotencyHash,
+    uploaded_at: upload.uploadedAt,
+    cleanup_due_at: upload.cleanupDueAt,
+  });
+  try {
+    await sql`
+      with account as (
+        update accounts set upload_total = upload_total + 1
+        where id = ${upload.accountId} and upload_total < ${maxUploadTotal}
+        returning id
+      ),
+      cancelled as (${buildOrphanCancellation(upload.mediaId)}),
+      upload as (${uploadInsert}),
+      audit as (${database.insertInto('audit_entries').values(auditRow)})
+      select assert_constraint(${PRECONDITIONS_CONSTRAINT}, exists (select from account, cancelled))
+    `.execute(database);
+    return true;
+  } catch (error) {
+    if (!CONFLICT_CONSTRAINTS.includes(getViolatedConstraint(error) ?? '')) throw error;
+    return false;
+  }
 }
 
 export async function hasUploads(database: Database): Promise<boolean> {

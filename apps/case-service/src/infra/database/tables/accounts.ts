@@ -1,4 +1,5 @@
 import type { Locale } from '@voter/rules';
+import type { Generated } from 'kysely';
 
 export interface AccountRow {
   id: string;
@@ -13,5 +14,5 @@ export interface AccountRow {
 }
 
 export interface AccountTables {
-  accounts: AccountRow;
+  accounts: AccountRow & { upload_total: Generated<number> };
 }

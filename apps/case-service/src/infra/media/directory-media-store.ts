@@ -1,45 +1,53 @@
-import { constants } from 'node:fs';
-import { access, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import fs, { constants } from 'node:fs';
+import { access, mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
 import type { MediaStore } from './media-store';
 
 const OWNER_ONLY_DIRECTORY = 0o700;
 const OWNER_ONLY_FILE = 0o600;
+/** A file's shard is the last two digits of its UUID, which are random. */
+const SHARD_NAMES = Array.from({ length: 256 }, (_, index) => index.toString(16).padStart(2, '0'));
+
+// Plain descriptors cost less CPU than the file handles of `fs/promises`.
+const writeFile = promisify(fs.writeFile);
+const openDescriptor = promisify(fs.open);
+const syncDescriptor = promisify(fs.fsync);
+const closeDescriptor = promisify(fs.close);
 
 /**
- * Creates `rootDirectory` only here. If it disappears later, as an unmounted volume does, every
+ * Creates its directories only once. If they disappear later, as on an unmounted volume, every
  * operation fails instead of using a new, empty directory.
  */
 export async function openDirectoryMediaStore(
   rootDirectory: string,
   { canCreate } = { canCreate: true },
 ): Promise<MediaStore> {
-  if (canCreate) await mkdir(rootDirectory, { recursive: true, mode: OWNER_ONLY_DIRECTORY });
-  const syncedShards = new Set<string>();
+  if (canCreate) await createDirectory(rootDirectory);
+  let hasCreatedShards = false;
 
-  // The last two digits of a UUID are random, so they spread files evenly over 256 shards.
-  const getPath = (mediaId: string): string => join(rootDirectory, mediaId.slice(-2), mediaId);
-  const checkReadiness = (): Promise<void> =>
-    access(rootDirectory, constants.W_OK | constants.X_OK);
-
-  async function createShard(shardDirectory: string): Promise<void> {
-    try {
-      await mkdir(shardDirectory, { mode: OWNER_ONLY_DIRECTORY });
-    } catch (error) {
-      if (!hasErrorCode(error, 'EEXIST')) throw error;
-      if (syncedShards.has(shardDirectory)) return;
-    }
-    await syncDirectory(rootDirectory);
-    syncedShards.add(shardDirectory);
+  // On first use, so that a process can start during an outage of the volume.
+  async function ensureShards(): Promise<void> {
+    if (hasCreatedShards) return;
+    await createShards(rootDirectory);
+    hasCreatedShards = true;
   }
+
+  async function checkReadiness(): Promise<void> {
+    await ensureShards();
+    // It checks a shard, because an unmounted volume leaves its mount point behind.
+    await access(join(rootDirectory, '00'), constants.W_OK | constants.X_OK);
+  }
+
+  const getPath = (mediaId: string): string => join(rootDirectory, mediaId.slice(-2), mediaId);
 
   return {
     checkReadiness,
     // No rename is needed: a media id is revealed only after its write has finished.
     writeFile: async (mediaId, content) => {
       const path = getPath(mediaId);
-      await createShard(dirname(path));
+      await ensureShards();
       await writeFile(path, content, { mode: OWNER_ONLY_FILE, flush: true });
       await syncDirectory(dirname(path));
     },
@@ -59,13 +67,25 @@ export async function openDirectoryMediaStore(
   };
 }
 
+/** Rejects if `rootDirectory` does not exist. */
+async function createShards(rootDirectory: string): Promise<void> {
+  const existingNames = await readdir(rootDirectory);
+  const missingNames = SHARD_NAMES.filter((name) => !existingNames.includes(name));
+  await Promise.all(missingNames.map((name) => createDirectory(join(rootDirectory, name))));
+  await syncDirectory(rootDirectory);
+}
+
+async function createDirectory(directory: string): Promise<void> {
+  await mkdir(directory, { recursive: true, mode: OWNER_ONLY_DIRECTORY });
+}
+
 /** A new directory entry is durable only after the directory itself is synced. */
 async function syncDirectory(directory: string): Promise<void> {
-  const handle = await open(directory, 'r');
+  const descriptor = await openDescriptor(directory, 'r');
   try {
-    await handle.sync();
+    await syncDescriptor(descriptor);
   } finally {
-    await handle.close();
+    await closeDescriptor(descriptor);
   }
 }
 

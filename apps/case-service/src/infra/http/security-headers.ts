@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 
@@ -13,11 +15,20 @@ const DENY_ALL: CspDirectives = {
 
 /**
  * Builds an `onRequest` hook whose content security policy allows only `pageDirectives`. A hook in a
- * nested scope replaces the policy of the outer one. The headers also reach a hijacked reply.
+ * nested scope replaces the policy of the outer one.
  */
 export function createSecurityHeadersHook(
   pageDirectives?: CspDirectives,
 ): (request: FastifyRequest, reply: FastifyReply, done: () => void) => void {
+  const headers = { 'cache-control': 'no-store', ...buildHelmetHeaders(pageDirectives) };
+  return (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  };
+}
+
+/** helmet runs once, because one `setHeader` on a response makes Node process all its headers twice. */
+function buildHelmetHeaders(pageDirectives?: CspDirectives): OutgoingHttpHeaders {
   const isForPages = pageDirectives !== undefined;
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { ...DENY_ALL, ...pageDirectives } },
@@ -29,8 +40,9 @@ export function createSecurityHeadersHook(
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  return (request, reply, done) => {
-    reply.raw.setHeader('cache-control', 'no-store');
-    setHeaders(request.raw, reply.raw, done);
-  };
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(response.req, response, (error) => {
+    if (error) throw new Error('helmet rejected pageDirectives', { cause: error });
+  });
+  return response.getHeaders();
 }

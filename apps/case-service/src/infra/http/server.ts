@@ -60,7 +60,7 @@ export async function createHttpServer(
 
 function registerRequestLog(http: FastifyInstance): void {
   http.addHook('onRequest', (request, reply, done) => {
-    reply.raw.setHeader('x-request-id', request.id);
+    reply.header('x-request-id', request.id);
     done();
   });
   http.addHook('onResponse', (request, reply, done) => {

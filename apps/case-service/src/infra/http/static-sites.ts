@@ -50,6 +50,9 @@ function createSitePlugin(directory: string, policy: CspDirectives): FastifyPlug
       },
     });
     site.addHook('onSend', (_request, reply, payload, done) => {
+      // `setHeaders` gets the raw response, whose headers the reply's `no-store` would override.
+      const fileCacheControl = reply.raw.getHeader('cache-control');
+      if (fileCacheControl) reply.header('cache-control', fileCacheControl);
       reply.header('vary', 'accept-encoding');
       done(null, payload);
     });

@@ -25,7 +25,7 @@ export function registerProviderRoutes(scope: FastifyInstance, provider: Provide
     const { url } = reply.request;
     // The provider derives its mount path from the difference between these two.
     Object.assign(message, { originalUrl: url, url: url.slice(ISSUER_PATH.length) });
-    reply.hijack();
+    hijackReply(reply);
     return handleRequest(message, reply.raw);
   }
 
@@ -40,6 +40,14 @@ export function registerProviderRoutes(scope: FastifyInstance, provider: Provide
   scope.post('/revoke', ({ body, raw }, reply) =>
     forwardRequest(buildFormRequest(raw, fieldsSchema.parse(body)), reply),
   );
+}
+
+/** `reply.hijack` alone would drop the headers that the hooks have set. */
+function hijackReply(reply: FastifyReply): void {
+  for (const [name, value] of Object.entries(reply.getHeaders())) {
+    if (value !== undefined) reply.raw.setHeader(name, value);
+  }
+  reply.hijack();
 }
 
 /** A code or refresh token implies its grant type and its client, which has no secret to prove. */

@@ -10,6 +10,32 @@ test('a field shows its error only after it was visited', async ({ app, page }) 
   await expect(page.getByRole('alert')).toHaveText(['Complete este dato']);
 });
 
+test('characters typed in the middle of a value stay in order', async ({ app }) => {
+  await app.advanceTo('CardDetails');
+  const field = app.getField('card.cic');
+  await field.fill('19');
+  await field.press('ArrowLeft');
+
+  await field.pressSequentially('2345678', { delay: 40 });
+
+  await expect(field).toHaveValue('123456789');
+});
+
+test('a value is validated when its field loses focus in the same frame', async ({ app }) => {
+  await app.advanceTo('PersonalData');
+  const field = app.getField('person.email');
+
+  await field.evaluate(async (input) => {
+    input.focus();
+    input.select();
+    document.execCommand('insertText', false, 'belen');
+    await Promise.resolve();
+    input.blur();
+  });
+
+  await expect(field).toHaveAttribute('aria-invalid', 'true');
+});
+
 test('a whole date pasted into one box fills all three', async ({ app, page }) => {
   await app.advanceTo('CardDetails');
 

@@ -1,6 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { wrappingInputProps } from '../device/text-input';
+import { useChangeProps } from '../device/use-change-props';
 import { Field, getDescriptionProps, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -19,6 +20,8 @@ export function Input({
   isCode = false,
   isInvalid = false,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
@@ -27,6 +30,14 @@ export function Input({
   const focusStyles = useFocusStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const changeProps = useChangeProps({
+    value,
+    onChangeText,
+    onBlur: (event) => {
+      setIsFocused(false);
+      onBlur?.(event);
+    },
+  });
   const type = typography[isCode ? 'code' : 'body'];
   // A line height misaligns the text of a single-line input on iOS.
   const { lineHeight, ...font } = type.style;
@@ -47,10 +58,7 @@ export function Input({
         setIsFocused(true);
         onFocus?.(event);
       }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      {...changeProps}
       {...props}
     />
   );

@@ -16,6 +16,12 @@ const QUEUE_LENGTH_PER_WORKER = 6;
 const READING_TIMEOUT_MS = 120_000;
 const MAX_DEFAULT_WORKER_COUNT = 8;
 
+/**
+ * Pixel buffers count towards the heap's limit. They would force two full collections a card, and
+ * each one discards optimized code.
+ */
+export const CARD_READER_V8_FLAGS = ['--heap-growing-percent=300'];
+
 export type CardReaderPoolOptions = Pick<ProcessPoolOptions, 'logger'> &
   Partial<Pick<ProcessPoolOptions, 'workerCount' | 'maxQueueLength'>> & { coreCount?: number };
 
@@ -41,6 +47,7 @@ export function startCardReaderPool({
     workerCount,
     maxQueueLength,
     timeoutMs: READING_TIMEOUT_MS,
+    v8Flags: CARD_READER_V8_FLAGS,
     logger,
   });
   const hasRuntime = loadModelRuntime().then(

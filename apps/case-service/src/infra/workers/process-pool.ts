@@ -14,6 +14,7 @@ export interface ProcessPoolOptions {
   maxQueueLength: number;
   /** A worker that spends longer than this on one task is killed. */
   timeoutMs: number;
+  v8Flags?: string[];
   logger: Pick<BaseLogger, 'warn' | 'error'>;
 }
 
@@ -37,7 +38,8 @@ export function resolveWorkerUrl(name: `${string}-worker`, callerUrl: string): U
 export function createProcessPool<Task, Result>(
   options: ProcessPoolOptions,
 ): ProcessPool<Task, Result> {
-  const { workerUrl, workerCount, maxQueueLength, timeoutMs, logger } = options;
+  const { workerUrl, workerCount, maxQueueLength, timeoutMs, v8Flags = [], logger } = options;
+  const loaderFlags = workerUrl.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const workers = new Tinypool({
     filename: workerUrl.href,
     runtime: 'child_process',
@@ -45,7 +47,7 @@ export function createProcessPool<Task, Result>(
     minThreads: 0,
     maxThreads: workerCount,
     idleTimeout: IDLE_TIMEOUT_MS,
-    execArgv: workerUrl.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [],
+    execArgv: [...v8Flags, ...loaderFlags],
     // Workers parse untrusted files, so they inherit none of the service's secrets.
     env: {},
   });

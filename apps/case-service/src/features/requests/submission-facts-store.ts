@@ -24,7 +24,9 @@ interface FactsRow extends Omit<SubmissionFacts, 'uploads'> {
 }
 
 /** Gives null after the account's erasure. */
-export const findSubmissionFacts = createBatchedQuery(listSubmissionFacts);
+export const findSubmissionFacts = createBatchedQuery(listSubmissionFacts, {
+  collectsUnderLoad: true,
+});
 
 async function listSubmissionFacts(
   database: Database,

@@ -11,12 +11,15 @@ type BatchQuery<Input, Output> = (
   inputs: readonly Input[],
 ) => Promise<Output[]>;
 
-/**
- * Merges the calls that arrive in one turn of the event loop into one `runBatch`. A lone call is not
- * delayed. After a batch of several, the next one collects for `COLLECTION_MS`. Nothing is cached.
- */
+interface BatchOptions {
+  /** For a costly statement: after a batch of several calls, the next waits `COLLECTION_MS` for more. */
+  collectsUnderLoad?: boolean;
+}
+
+/** Merges simultaneous calls into one `runBatch`. A lone call is not delayed, and nothing is cached. */
 export function createBatchedQuery<Input extends object, Output>(
   runBatch: BatchQuery<Input, Output>,
+  { collectsUnderLoad = false }: BatchOptions = {},
 ): (database: Database, input: Input) => Promise<Output> {
   const loaders = new WeakMap<Database, DataLoader<Input, Output>>();
 
@@ -30,8 +33,10 @@ export function createBatchedQuery<Input extends object, Output>(
       {
         cache: false,
         maxBatchSize: MAX_BATCH_SIZE,
-        batchScheduleFn: (dispatch) =>
-          lastBatchSize > 1 ? setTimeout(dispatch, COLLECTION_MS) : setImmediate(dispatch),
+        batchScheduleFn: (dispatch) => {
+          if (collectsUnderLoad && lastBatchSize > 1) setTimeout(dispatch, COLLECTION_MS);
+          else process.nextTick(dispatch);
+        },
       },
     );
     loaders.set(database, loader);

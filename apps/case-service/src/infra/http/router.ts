@@ -11,6 +11,7 @@ import type { Clock } from '../clock';
 import { isRefusal, refuse, type Refusal } from '../refusal';
 import type { Sealer } from '../sealing/sealer';
 import { authorizeCaller, type Access, type AccessControl, type AccessPolicy } from './access';
+import { createEventLoopBarrier } from './event-loop-barrier';
 import { createInputParser, type Input } from './input';
 import { rateLimits, type RateLimitName } from './limits';
 import { describeOperation } from './openapi';
@@ -80,6 +81,7 @@ export function createRouter(
   accessControl: AccessControl,
 ): Router {
   const policies = new Map<EndpointName, RoutePolicy>();
+  const waitForSimultaneousCalls = createEventLoopBarrier();
   http.decorateRequest('principal', null);
   http.decorateRequest('arrivedAt');
 
@@ -91,6 +93,7 @@ export function createRouter(
     });
     return async (request) => {
       request.arrivedAt = clock.now();
+      await waitForSimultaneousCalls();
       const caller = await authorizeCaller(accessControl, policy, request.headers.authorization);
       if (isRefusal(caller)) return caller;
       request.principal = caller;

@@ -8,6 +8,17 @@ import type { Sealer } from '../../infra/sealing/sealer';
 
 type SealedField = 'email' | 'phone' | 'push-token';
 
+const accountColumns = [
+  'id',
+  'auth_user_id',
+  'sealed_email',
+  'sealed_phone',
+  'locale',
+  'consent_at',
+  'consent_version',
+  'sealed_push_token',
+] as const;
+
 export interface SealedPhone {
   accountId: string;
   sealed: Buffer;
@@ -58,7 +69,7 @@ export async function listAccounts(
 ): Promise<Account[]> {
   const rows = await database
     .selectFrom('accounts')
-    .selectAll()
+    .select(accountColumns)
     .where('id', '=', sql<string>`any(${ids})`)
     .execute();
   return Promise.all(rows.map((row) => openAccount(sealer, row)));
@@ -142,7 +153,10 @@ export function openAccountField(
   return sealer.openJson(`account-${field}:${id}`, sealed);
 }
 
-async function openAccount(sealer: Sealer, row: AccountRow): Promise<Account> {
+async function openAccount(
+  sealer: Sealer,
+  row: Pick<AccountRow, (typeof accountColumns)[number]>,
+): Promise<Account> {
   const openField = (field: SealedField, sealed: Buffer): Promise<string> =>
     openAccountField(sealer, row.id, field, sealed);
   return {

@@ -19,7 +19,7 @@ export async function eraseAccount(
   let mediaIds: string[] = [];
 
   const refusal = await writeOnce(database, call.idempotencyKey, async (transaction) => {
-    // Submitting and uploading take the same lock, so neither can follow the check below.
+    // Submitting and uploading lock the same row, so neither can follow the check below.
     if (!(await lockAccount(transaction, accountId))) return refuse('unauthenticated');
     for (const { request } of await listOwnRequests(transaction, sealer, accountId)) {
       const election = await elections.getElection(request.electionId);

@@ -21,7 +21,7 @@ interface AdmissionFacts {
   /** The account's uploads that are unattached or recent. */
   uploadCount: number;
   /** Increases with each of the account's uploads, and never decreases. */
-  uploadTotal: number;
+  lifetimeCount: number;
 }
 
 /** Gives undefined if the account does not exist. */
@@ -32,6 +32,7 @@ export function findAdmissionFacts(
 ): Promise<AdmissionFacts | undefined> {
   return database
     .selectFrom('accounts')
+    .leftJoin('upload_counters', 'account_id', 'id')
     .select([
       sql<string | null>`(
         select id from uploads
@@ -42,7 +43,7 @@ export function findAdmissionFacts(
         select count(*)::integer from uploads
         where account_id = ${accountId} and (not is_attached or uploaded_at > ${recentSince})
       )`.as('uploadCount'),
-      'upload_total as uploadTotal',
+      sql<number>`coalesce(lifetime_count, 0)`.as('lifetimeCount'),
     ])
     .where('id', '=', accountId)
     .executeTakeFirst();

@@ -32,7 +32,7 @@ type UploadAttempt = Pick<
 >;
 
 type Admission =
-  | { kind: 'admitted'; maxUploadTotal: number }
+  | { kind: 'admitted'; maxLifetimeCount: number }
   | { kind: 'answered'; result: StoredUpload | Refusal };
 
 export async function uploadFile(
@@ -71,9 +71,9 @@ async function admitAndStoreFile(
 
   const upload = await storeFile(collaborators, attempt, file);
   if (isRefusal(upload)) return upload;
-  if (await recordUpload(database, upload, admission.maxUploadTotal)) return upload;
+  if (await recordUpload(database, upload, admission.maxLifetimeCount)) return upload;
 
-  // The insert lost a race, and the current facts say to what.
+  // A precondition of the insert failed. Checking admission again tells which.
   const readmission = await checkAdmission(database, attempt);
   return readmission.kind === 'answered' ? readmission.result : refuse('busy');
 }
@@ -89,12 +89,12 @@ async function checkAdmission(database: Database, attempt: UploadAttempt): Promi
   if (repeated) return { kind: 'answered', result: repeated };
 
   const remainingUploadCount = MAX_UPLOADS_PER_ACCOUNT - facts.uploadCount;
-  const refusal = checkRequest(facts.owner, accountId) ?? checkQuota(remainingUploadCount);
+  const refusal = checkOwnerAndStatus(facts.owner, accountId) ?? checkQuota(remainingUploadCount);
   if (refusal) return { kind: 'answered', result: refusal };
-  return { kind: 'admitted', maxUploadTotal: facts.uploadTotal + remainingUploadCount };
+  return { kind: 'admitted', maxLifetimeCount: facts.lifetimeCount + remainingUploadCount };
 }
 
-function checkRequest(owner: RequestOwner | null, accountId: string): Refusal | null {
+function checkOwnerAndStatus(owner: RequestOwner | null, accountId: string): Refusal | null {
   const status = getOwnStatus(owner, accountId);
   if (!status) return refuse('not_found');
   return isActive(status) ? null : refuse('wrong_status');
@@ -137,12 +137,12 @@ async function storeFile(
 function recordUpload(
   database: Database,
   upload: NewUpload,
-  maxUploadTotal: number,
+  maxLifetimeCount: number,
 ): Promise<boolean> {
   const { accountId, requestId, mediaId } = upload;
   const auditRow = toAuditRow(
     { actor: { kind: 'applicant', accountId }, now: upload.uploadedAt },
     { action: 'file_uploaded', requestId, subjectId: mediaId },
   );
-  return insertUpload(database, upload, auditRow, maxUploadTotal);
+  return insertUpload(database, upload, auditRow, maxLifetimeCount);
 }

@@ -37,13 +37,13 @@ const uploadColumns = [
 /**
  * Writes the upload with its audit entry, and cancels its file's deletion. Gives false, having written
  * nothing, if the idempotency key is taken, the deletion is due, the account was erased, or its
- * `upload_total` has reached `maxUploadTotal`.
+ * `lifetime_count` has reached `maxLifetimeCount`.
  */
 export async function insertUpload(
   database: Database,
   upload: NewUpload,
   auditRow: NewAuditRow,
-  maxUploadTotal: number,
+  maxLifetimeCount: number,
 ): Promise<boolean> {
   const uploadInsert = database.insertInto('uploads').values({
     id: upload.mediaId,
@@ -60,15 +60,17 @@ export async function insertUpload(
   });
   try {
     await sql`
-      with account as (
-        update accounts set upload_total = upload_total + 1
-        where id = ${upload.accountId} and upload_total < ${maxUploadTotal}
-        returning id
+      with account as (select id from accounts where id = ${upload.accountId} for key share),
+      counted as (
+        insert into upload_counters as counter (account_id, lifetime_count) select id, 1 from account
+        on conflict (account_id) do update set lifetime_count = counter.lifetime_count + 1
+        where counter.lifetime_count < ${maxLifetimeCount}
+        returning account_id
       ),
       cancelled as (${buildOrphanCancellation(upload.mediaId)}),
       upload as (${uploadInsert}),
       audit as (${database.insertInto('audit_entries').values(auditRow)})
-      select assert_constraint(${PRECONDITIONS_CONSTRAINT}, exists (select from account, cancelled))
+      select assert_constraint(${PRECONDITIONS_CONSTRAINT}, exists (select from counted, cancelled))
     `.execute(database);
     return true;
   } catch (error) {

@@ -12,7 +12,7 @@ import { lists } from './011-lists';
 import { tallies } from './012-tallies';
 import { batchedWrites } from './013-batched-writes';
 import { reservations } from './014-reservations';
-import { uploadTotals } from './015-upload-totals';
+import { uploadCounters } from './015-upload-counters';
 
 /** Applied in order of name. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -30,5 +30,5 @@ export const migrations: Record<string, string> = {
   '012-tallies': tallies,
   '013-batched-writes': batchedWrites,
   '014-reservations': reservations,
-  '015-upload-totals': uploadTotals,
+  '015-upload-counters': uploadCounters,
 };

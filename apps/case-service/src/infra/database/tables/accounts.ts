@@ -1,5 +1,4 @@
 import type { Locale } from '@voter/rules';
-import type { Generated } from 'kysely';
 
 export interface AccountRow {
   id: string;
@@ -14,5 +13,5 @@ export interface AccountRow {
 }
 
 export interface AccountTables {
-  accounts: AccountRow & { upload_total: Generated<number> };
+  accounts: AccountRow;
 }

@@ -16,6 +16,10 @@ export interface UploadTables {
     cleanup_due_at: Date | null;
     is_attached: Generated<boolean>;
   };
+  upload_counters: {
+    account_id: string;
+    lifetime_count: number;
+  };
   file_deletions: {
     media_id: string;
     due_at: Generated<Date>;

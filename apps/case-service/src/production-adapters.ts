@@ -28,8 +28,8 @@ export async function createProductionAdapters(
 }
 
 /**
- * Once there are uploads, a missing directory is an unmounted volume. Files written to a new
- * directory in its place would be lost when the volume returns.
+ * Once there are uploads, a missing or empty directory is an unmounted volume. Files written in its
+ * place would be lost when the volume returns.
  */
 async function openProductionMediaStore(
   mediaUrl: string,

@@ -46,6 +46,12 @@ test('opening a directory that lacks most shards keeps its files', async () => {
   expect(String(await store.readFile(mediaId))).toBe('sealed');
 });
 
+test('without canCreate, an empty directory takes no file', async () => {
+  const url = pathToFileURL(await createTemporaryDirectory());
+  const store = await openMediaStore(url, { canCreate: false });
+  await expect(store.writeFile(randomUUID(), Buffer.from('sealed'))).rejects.toThrow('unmounted');
+});
+
 test('without canCreate, a missing directory is not ready', async () => {
   const url = pathToFileURL(`${await createTemporaryDirectory()}/missing`);
   const store = await openMediaStore(url, { canCreate: false });

@@ -18,7 +18,8 @@ const closeDescriptor = promisify(fs.close);
 
 /**
  * Creates its directories only once. If they disappear later, as on an unmounted volume, every
- * operation fails instead of using a new, empty directory.
+ * operation fails instead of using a new, empty directory. Without `canCreate`, so does every
+ * operation on a directory that is missing or empty from the start.
  */
 export async function openDirectoryMediaStore(
   rootDirectory: string,
@@ -30,7 +31,7 @@ export async function openDirectoryMediaStore(
   // On first use, so that a process can start during an outage of the volume.
   async function ensureShards(): Promise<void> {
     if (hasCreatedShards) return;
-    await createShards(rootDirectory);
+    await createShards(rootDirectory, { canCreate });
     hasCreatedShards = true;
   }
 
@@ -67,10 +68,15 @@ export async function openDirectoryMediaStore(
   };
 }
 
-/** Rejects if `rootDirectory` does not exist. */
-async function createShards(rootDirectory: string): Promise<void> {
+async function createShards(
+  rootDirectory: string,
+  { canCreate }: { canCreate: boolean },
+): Promise<void> {
   const existingNames = await readdir(rootDirectory);
   const missingNames = SHARD_NAMES.filter((name) => !existingNames.includes(name));
+  if (!canCreate && missingNames.length === SHARD_NAMES.length) {
+    throw new Error(`${rootDirectory} holds no media store. Its volume may be unmounted.`);
+  }
   await Promise.all(missingNames.map((name) => createDirectory(join(rootDirectory, name))));
   await syncDirectory(rootDirectory);
 }

@@ -21,19 +21,30 @@ test('characters typed in the middle of a value stay in order', async ({ app }) 
   await expect(field).toHaveValue('123456789');
 });
 
-test('a value is validated when its field loses focus in the same frame', async ({ app }) => {
-  await app.advanceTo('PersonalData');
-  const field = app.getField('person.email');
+test('leaving a field validates its text without waiting for a frame', async ({ app, page }) => {
+  await app.advanceTo('CardDetails');
+  const field = app.getField('card.cic');
+  await page.evaluate('window.requestAnimationFrame = () => 0');
 
-  await field.evaluate(async (input) => {
-    input.focus();
-    input.select();
-    document.execCommand('insertText', false, 'belen');
-    await Promise.resolve();
-    input.blur();
+  await field.fill('12345678');
+  await field.blur();
+
+  await expect(field).toHaveAccessibleDescription(/^Falta 1 número/);
+});
+
+test('autofill may set the three date boxes in one frame', async ({ app, page }) => {
+  await app.advanceTo('CardDetails');
+  const boxes = page.getByRole('textbox', { name: 'Fecha de nacimiento' });
+  await expect(app.getText('corregir:')).toContainText('Fecha de nacimiento');
+
+  await boxes.evaluateAll((inputs) => {
+    for (const [index, text] of ['17', '03', '1955'].entries()) {
+      inputs[index].setRangeText(text);
+      inputs[index].dispatchEvent(new Event('input', { bubbles: true }));
+    }
   });
 
-  await expect(field).toHaveAttribute('aria-invalid', 'true');
+  await expect(app.getText('corregir:')).not.toContainText('Fecha de nacimiento');
 });
 
 test('a whole date pasted into one box fills all three', async ({ app, page }) => {

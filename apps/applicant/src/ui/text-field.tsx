@@ -1,7 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { wrappingInputProps } from '../device/text-input';
-import { useChangeProps } from '../device/use-change-props';
+import { useDeferredChange } from '../device/use-deferred-change';
 import { Field, getDescriptionProps, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -30,7 +30,7 @@ export function Input({
   const focusStyles = useFocusStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const changeProps = useChangeProps({
+  const changeProps = useDeferredChange({
     value,
     onChangeText,
     onBlur: (event) => {

@@ -5,9 +5,9 @@ type ChangeProps = Pick<TextInputProps, 'value' | 'onChangeText' | 'onBlur'>;
 
 /**
  * A browser paints a typed character only after its handlers return. So that validation does not
- * delay it, `onChangeText` is called after that paint, or before `onBlur` if that comes first.
+ * delay it, `onChangeText` is called after that paint, or on blur or unmount if that comes first.
  */
-export function useChangeProps({ value, onChangeText, onBlur }: ChangeProps): ChangeProps {
+export function useDeferredChange({ value, onChangeText, onBlur }: ChangeProps): ChangeProps {
   const [pendingText, setPendingText] = useState<string | null>(null);
 
   function flushPendingText(): void {
@@ -16,11 +16,12 @@ export function useChangeProps({ value, onChangeText, onBlur }: ChangeProps): Ch
     onChangeText?.(pendingText);
   }
 
-  const handlePaint = useEffectEvent(flushPendingText);
+  const flushLatestText = useEffectEvent(flushPendingText);
   useEffect(() => {
     if (pendingText === null) return undefined;
-    return scheduleAfterPaint(() => handlePaint());
+    return scheduleAfterPaint(() => flushLatestText());
   }, [pendingText]);
+  useEffect(() => () => flushLatestText(), []);
 
   return {
     value: pendingText ?? value,

@@ -15,13 +15,13 @@ const MAX_LINE_COUNT = 100;
 const LIGHTING_RADIUS = 10;
 const SIDE_MARGIN_IN_CAP_HEIGHTS = 0.6;
 
-/** How a line is presented to the model. */
+/** How a line is presented to the model. Its time grows with `resolution` and `height`. */
 export interface CropStyle {
-  /** Input pixels along the line for each cap height. Recognition time is proportional to it. */
+  /** Input pixels along the line for each cap height. */
   resolution: number;
   /** Above and below the capitals, in cap heights. */
   margin: number;
-  /** In input pixels. The model was trained on 48, and reads capitals as well at 32. */
+  /** In input pixels. The model was trained on 48, and reads capitals equally well at 32. */
   height: number;
 }
 

@@ -25,7 +25,7 @@ interface FactsRow extends Omit<SubmissionFacts, 'uploads'> {
 
 /** Gives null after the account's erasure. */
 export const findSubmissionFacts = createBatchedQuery(listSubmissionFacts, {
-  collectsUnderLoad: true,
+  delaysUnderLoad: true,
 });
 
 async function listSubmissionFacts(

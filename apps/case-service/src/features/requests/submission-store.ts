@@ -26,7 +26,7 @@ interface SubmissionRows {
   mediaIds: string[];
 }
 
-const insertInBatch = createBatchedQuery(insertSubmissions, { collectsUnderLoad: true });
+const insertInBatch = createBatchedQuery(insertSubmissions, { delaysUnderLoad: true });
 
 /**
  * Writes the request with its audit entry and notice, attaches its uploads and copies its phone to

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 
 const MAX_BATCH_SIZE = 32;
-const COLLECTION_MS = 1;
+const DISPATCH_DELAY_MS = 1;
 
 /** Gives one output for each input, in the same order. */
 type BatchQuery<Input, Output> = (
@@ -12,14 +12,17 @@ type BatchQuery<Input, Output> = (
 ) => Promise<Output[]>;
 
 interface BatchOptions {
-  /** For a costly statement: after a batch of several calls, the next waits `COLLECTION_MS` for more. */
-  collectsUnderLoad?: boolean;
+  /** For a costly statement: after a batch of several calls, the next waits for more calls. */
+  delaysUnderLoad?: boolean;
 }
 
-/** Merges simultaneous calls into one `runBatch`. A lone call is not delayed, and nothing is cached. */
+/**
+ * Merges the calls of one tick into one `runBatch`. The router's barrier puts simultaneous HTTP calls
+ * in one tick. A lone call is not delayed, and nothing is cached.
+ */
 export function createBatchedQuery<Input extends object, Output>(
   runBatch: BatchQuery<Input, Output>,
-  { collectsUnderLoad = false }: BatchOptions = {},
+  { delaysUnderLoad = false }: BatchOptions = {},
 ): (database: Database, input: Input) => Promise<Output> {
   const loaders = new WeakMap<Database, DataLoader<Input, Output>>();
 
@@ -34,7 +37,7 @@ export function createBatchedQuery<Input extends object, Output>(
         cache: false,
         maxBatchSize: MAX_BATCH_SIZE,
         batchScheduleFn: (dispatch) => {
-          if (collectsUnderLoad && lastBatchSize > 1) setTimeout(dispatch, COLLECTION_MS);
+          if (delaysUnderLoad && lastBatchSize > 1) setTimeout(dispatch, DISPATCH_DELAY_MS);
           else process.nextTick(dispatch);
         },
       },

@@ -42,10 +42,11 @@ export function registerProviderRoutes(scope: FastifyInstance, provider: Provide
   );
 }
 
-/** `reply.hijack` alone would drop the headers that the hooks have set. */
+/** Keeps the headers that the hooks have set, except for CORS, which the provider decides by client. */
 function hijackReply(reply: FastifyReply): void {
   for (const [name, value] of Object.entries(reply.getHeaders())) {
-    if (value !== undefined) reply.raw.setHeader(name, value);
+    if (value !== undefined && !name.startsWith('access-control-'))
+      reply.raw.setHeader(name, value);
   }
   reply.hijack();
 }

@@ -13,10 +13,7 @@ export type RunModel = (input: ModelInput) => Promise<Float32Array>;
 export interface ModelRunner {
   /** Resolves to the probability that each input pixel lies in the core of a text line. */
   detectText: RunModel;
-  /**
-   * Takes a line 32 to 48 pixels high. Resolves to a row of class probabilities for each frame:
-   * blank, `dictionary`, then space.
-   */
+  /** Resolves to a row of class probabilities for each frame: blank, `dictionary`, then space. */
   recognizeText: RunModel;
   dictionary: readonly string[];
 }

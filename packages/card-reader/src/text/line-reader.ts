@@ -7,6 +7,7 @@ import { clamp } from '../statistics';
 import { createVocabulary, decodeFrames, type Vocabulary } from './decode-frames';
 import { getLineText, type Glyph } from './glyph';
 
+const INPUT_HEIGHT = 48;
 const FRAME_WIDTH = 8;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 160;
@@ -15,20 +16,18 @@ const MAX_LINE_COUNT = 100;
 const LIGHTING_RADIUS = 10;
 const SIDE_MARGIN_IN_CAP_HEIGHTS = 0.6;
 
-/** How a line is presented to the model. Its time grows with `resolution` and `height`. */
+/** How a line is presented to the model. */
 export interface CropStyle {
-  /** Input pixels along the line for each cap height. */
+  /** Input pixels along the line for each cap height. Recognition time is proportional to it. */
   resolution: number;
   /** Above and below the capitals, in cap heights. */
   margin: number;
-  /** In input pixels. The model was trained on 48, and reads capitals equally well at 32. */
-  height: number;
 }
 
-const QUICK_CROP: CropStyle = { resolution: 17, margin: 0.3, height: 32 };
+const QUICK_CROP: CropStyle = { resolution: 17, margin: 0.35 };
 const RETRY_CROPS: CropStyle[] = [
-  { resolution: 28, margin: 0.25, height: 48 },
-  { resolution: 23, margin: 0.45, height: 48 },
+  { resolution: 28, margin: 0.25 },
+  { resolution: 23, margin: 0.45 },
 ];
 
 /** Recognizes the text in a box that fits its capitals. Results are cached by box identity. */
@@ -53,15 +52,12 @@ export function createLineReader(photo: Photo, models: ModelRunner): LineReader 
   const cache = new Map<Box, Map<CropStyle, Glyph[]>>();
   const recognizedLines: RecognizedLine[] = [];
 
-  async function recognizeLine(
-    line: Box,
-    { resolution, margin, height }: CropStyle,
-  ): Promise<Glyph[]> {
+  async function recognizeLine(line: Box, { resolution, margin }: CropStyle): Promise<Glyph[]> {
     if (!fitsOnCard(line) || recognizedLines.length >= MAX_LINE_COUNT) return [];
     const box = padBox(line, SIDE_MARGIN_IN_CAP_HEIGHTS * line.height, margin * line.height);
     const frameCount = Math.round(((box.width / line.height) * resolution) / FRAME_WIDTH);
     const width = FRAME_WIDTH * clamp(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT);
-    const input = flattenLighting(photo.cropBox(box, width, height), LIGHTING_RADIUS);
+    const input = flattenLighting(photo.cropBox(box, width, INPUT_HEIGHT), LIGHTING_RADIUS);
     const probabilities = await models.recognizeText(toModelInput(input));
     const glyphs = decodeFrames(probabilities, vocabulary, box.width);
     recognizedLines.push({ box: line, text: getLineText(glyphs) });

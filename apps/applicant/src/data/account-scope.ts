@@ -40,6 +40,8 @@ export async function followAccountScope(
     removeOtherCaches(deviceScope.device, userId).catch(() => undefined);
     if (!userId) return;
 
+    // Otherwise closing the app as soon as Home shows could lose the new session.
+    await session.sync();
     const scope = await openAccountScope(deviceScope, userId);
     if (session.getState().userId === userId) currentScope.setState(scope, true);
     else scope.close();

@@ -9,8 +9,10 @@ test("a user's scope opens only after the session is saved", async () => {
   const deviceScope = await openDeviceScope(device);
   const accountScope = await followAccountScope(deviceScope);
   const events = [];
-  device.storage.write = async () => {
+  const { write } = device.storage;
+  device.storage.write = async (key, bytes) => {
     await setImmediate();
+    await write(key, bytes);
     events.push('saved');
   };
   accountScope.subscribe(() => events.push('opened'));

@@ -1,8 +1,13 @@
 import type { Observation, RequestDocument, VoterRequest } from '@voter/contract';
-import { listOpenObservations, wording, type DocumentKind, type Locale } from '@voter/rules';
+import { listOpenObservations, wording, type Locale } from '@voter/rules';
 import type { Collaborators } from '../../collaborators';
 import { signMediaUrl } from '../uploads/media-url';
-import type { StoredDocument, StoredObservation, StoredRequest } from './stored-request';
+import {
+  getContent,
+  type StoredDocument,
+  type StoredObservation,
+  type StoredRequest,
+} from './stored-request';
 
 /** Builds the wire shape. Responses are not filtered afterwards, so every field is named here. */
 export async function presentRequest(
@@ -12,6 +17,8 @@ export async function presentRequest(
 ): Promise<VoterRequest> {
   const { id: requestId, cancellation } = request;
   const election = await collaborators.elections.getElection(request.electionId);
+  const { card_front: frontImageId = '', card_back: backImageId = '' } =
+    getContent(request).mediaIds;
   const observedTargets = listOpenObservations(request.observations).map(({ target }) => target);
 
   return {
@@ -32,7 +39,7 @@ export async function presentRequest(
     cancelReason: cancellation?.reason ?? null,
     cancelDetails: cancellation?.details ?? null,
     rejection: request.rejection,
-    card: presentCard(request),
+    card: { frontImageId, backImageId, ...request.card },
     person: request.person,
     address: request.address,
     documents: request.documents.map((document) => {
@@ -40,31 +47,17 @@ export async function presentRequest(
       return presentDocument(collaborators, requestId, document, state);
     }),
     observations: request.observations.map((entry) => presentObservation(requestId, entry, locale)),
-    statusEvents: request.statusEvents.map(({ id, from, to, at, note }) => ({
-      id,
-      requestId,
-      from,
-      to,
-      at,
-      note,
-    })),
+    statusEvents: request.statusEvents.map((event) => ({ requestId, ...event })),
   };
-}
-
-function presentCard({ card, documents }: StoredRequest): VoterRequest['card'] {
-  const getMediaId = (kind: DocumentKind): string =>
-    documents.find((document) => document.kind === kind)?.mediaId ?? '';
-  return { frontImageId: getMediaId('card_front'), backImageId: getMediaId('card_back'), ...card };
 }
 
 export function presentDocument(
   collaborators: Pick<Collaborators, 'sealer' | 'settings'>,
   requestId: string,
-  { id, kind, mediaId, mime, bytes, uploadedAt }: StoredDocument,
+  document: StoredDocument,
   state: RequestDocument['state'] = 'uploaded',
 ): RequestDocument {
-  const url = signMediaUrl(collaborators, mediaId);
-  return { id, requestId, kind, mediaId, mime, bytes, uploadedAt, state, url };
+  return { requestId, state, url: signMediaUrl(collaborators, document.mediaId), ...document };
 }
 
 function presentObservation(

@@ -64,7 +64,7 @@ export async function openRequest(sealer: Sealer, row: OpenableRow): Promise<Sto
   const { format, request } = await sealer.openJson<SealedRequest>(`request:${id}`, sealed);
   if (format !== SEALED_FORMAT) throw new Error(`Request ${id} has unknown format ${format}`);
   const claim = staffId && expiresAt ? { staffId, expiresAt: expiresAt.toISOString() } : null;
-  return Object.assign(request, { claim });
+  return { claim, ...request };
 }
 
 function toOptionalDate(instant: string | null | undefined): Date | null {

@@ -1,7 +1,7 @@
 import type { Locale } from '@voter/rules';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { buildIdArray, createBatchedQuery } from '../../infra/database/batching';
-import { getViolatedConstraint, type Database } from '../../infra/database/database';
+import { isConstraintViolation, type Database } from '../../infra/database/database';
 import type { Tables } from '../../infra/database/tables';
 import { refuse, type Refusal } from '../../infra/refusal';
 import type { Sealer } from '../../infra/sealing/sealer';
@@ -119,7 +119,7 @@ export async function updateRequest(
     await transaction.updateTable('requests').set(columns).where('id', '=', id).execute();
     return null;
   } catch (error) {
-    if (getViolatedConstraint(error) !== 'requests_one_accepted') throw error;
+    if (!isConstraintViolation(error, ['requests_one_accepted'])) throw error;
     return refuse('voter_already_accepted');
   }
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { buildIdArray, createBatchedQuery } from '../../infra/database/batching';
-import { getViolatedConstraint, type Database } from '../../infra/database/database';
+import { isConstraintViolation, type Database } from '../../infra/database/database';
 import type { RequestRow } from '../../infra/database/tables/requests';
 import type { Call } from '../../infra/http/principal';
 import type { Sealer } from '../../infra/sealing/sealer';
@@ -55,7 +55,7 @@ async function insertSubmissions(
     await insertAllOrNone(database, submissions);
     return submissions.map(() => true);
   } catch (error) {
-    if (!CONFLICT_CONSTRAINTS.includes(getViolatedConstraint(error) ?? '')) throw error;
+    if (!isConstraintViolation(error, CONFLICT_CONSTRAINTS)) throw error;
     if (submissions.length === 1) return [false];
     // One applicant's conflict must not fail the others.
     const results = submissions.map((submission) => insertSubmissions(database, [submission]));

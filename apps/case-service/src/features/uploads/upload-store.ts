@@ -1,6 +1,6 @@
 import type { DocumentKind, FileFormat, PhotoWarningCode } from '@voter/rules';
 import { sql } from 'kysely';
-import { getViolatedConstraint, type Database } from '../../infra/database/database';
+import { isConstraintViolation, type Database } from '../../infra/database/database';
 import type { NewAuditRow } from '../audit/audit-store';
 import { buildOrphanCancellation } from './deletion-store';
 
@@ -74,7 +74,7 @@ export async function insertUpload(
     `.execute(database);
     return true;
   } catch (error) {
-    if (!CONFLICT_CONSTRAINTS.includes(getViolatedConstraint(error) ?? '')) throw error;
+    if (!isConstraintViolation(error, CONFLICT_CONSTRAINTS)) throw error;
     return false;
   }
 }

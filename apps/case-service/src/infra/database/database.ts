@@ -48,7 +48,6 @@ export async function pingDatabase(database: Database): Promise<void> {
   await sql`select 1`.execute(database);
 }
 
-/** Gives the name of the constraint that `error` reports, or null for any other error. */
-export function getViolatedConstraint(error: unknown): string | null {
-  return error instanceof pg.DatabaseError ? (error.constraint ?? null) : null;
+export function isConstraintViolation(error: unknown, constraintNames: string[]): boolean {
+  return error instanceof pg.DatabaseError && constraintNames.includes(error.constraint ?? '');
 }
